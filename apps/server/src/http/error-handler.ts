@@ -1,0 +1,30 @@
+import { HTTP_STATUS_BY_ERROR_CODE, type ApiErrorCode } from '@translator-scanner/contracts';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { ApiError } from '../api-error.ts';
+
+const DEFAULT_RETRY_AFTER_SECONDS = 2;
+const ERROR_CODES_BY_STATUS: Record<number, ApiErrorCode> = {
+  404: 'not_found',
+  413: 'payload_too_large',
+  415: 'unsupported_media_type',
+};
+
+function convertToApiError(error: Error & Partial<FastifyError>, request: FastifyRequest): ApiError {
+  if (error instanceof ApiError) return error;
+  if (error.name === 'AbortError') return new ApiError('server_busy', 'The request was cancelled');
+  if (error.statusCode && error.statusCode < 500) {
+    return new ApiError(ERROR_CODES_BY_STATUS[error.statusCode] ?? 'invalid_request', error.message);
+  }
+  // The message is omitted because a library may quote user text in it.
+  request.log.error({ errorName: error.name, stack: error.stack?.replace(error.message, '') }, 'Unhandled error');
+  return new ApiError('internal_error', 'Internal server error');
+}
+
+export function handleError(error: Error, request: FastifyRequest, reply: FastifyReply): void {
+  const { code, message } = convertToApiError(error, request);
+  const status = HTTP_STATUS_BY_ERROR_CODE[code];
+  if ((status === 429 || status === 503) && !reply.hasHeader('retry-after')) {
+    reply.header('retry-after', DEFAULT_RETRY_AFTER_SECONDS);
+  }
+  reply.status(status).send({ error: { code, message } });
+}
