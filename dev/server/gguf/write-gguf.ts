@@ -11,6 +11,7 @@ type MetadataValue =
   | { float32: number }
   | { int32: number }
   | string[]
+  | Int8Array
   | Int32Array
   | Uint32Array
   | Float32Array;
@@ -29,7 +30,7 @@ export interface GgufTensor {
 const ALIGNMENT = 32;
 
 function convertToTypedValue(value: MetadataValue): GGUFTypedMetadata[string] {
-  const { STRING, BOOL, UINT32, INT32, FLOAT32, ARRAY } = GGUFValueType;
+  const { STRING, BOOL, INT8, UINT32, INT32, FLOAT32, ARRAY } = GGUFValueType;
   if (typeof value === 'string') return { type: STRING, value };
   if (typeof value === 'boolean') return { type: BOOL, value };
   if (typeof value === 'number') {
@@ -39,6 +40,7 @@ function convertToTypedValue(value: MetadataValue): GGUFTypedMetadata[string] {
   if ('float32' in value) return { type: FLOAT32, value: value.float32 };
   if ('int32' in value) return { type: INT32, value: value.int32 };
   if (Array.isArray(value)) return { type: ARRAY, subType: STRING, value };
+  if (value instanceof Int8Array) return { type: ARRAY, subType: INT8, value: Array.from(value) };
   const subType = value instanceof Float32Array ? FLOAT32 : value instanceof Int32Array ? INT32 : UINT32;
   return { type: ARRAY, subType, value: Array.from(value) };
 }

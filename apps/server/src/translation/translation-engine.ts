@@ -31,3 +31,9 @@ export interface TranslationEngine extends Engine {
   segmentation: SegmentationOptions;
   translateSegment(request: SegmentRequest, signal: AbortSignal): Promise<SegmentResult>;
 }
+
+/** The bound of a local engine's queue. The pipeline submits only a few segments of each request at a time. */
+export const MAX_PENDING_SEGMENT_COUNT = 128;
+
+/** The sampling of a retry. The fixed seed keeps replies reproducible. */
+export const RETRY_SAMPLING = { temperature: 0.7, topP: 0.6, topK: 20, seed: 1 };

@@ -1,0 +1,80 @@
+import { closeSync, openSync } from 'node:fs';
+import { devNull } from 'node:os';
+import { loadModel } from '@fugood/llama.node';
+import { findLanguage } from '@translator-scanner/contracts';
+import {
+  RETRY_SAMPLING,
+  type SegmentRequest,
+  type SegmentResult,
+  type TranslationEngine,
+} from '@translator-scanner/server/translation/translation-engine.ts';
+import PQueue from 'p-queue';
+
+export interface T5WorkerOptions {
+  modelPath: string;
+  threadCount: number;
+}
+
+export type T5Worker = Pick<TranslationEngine, 'translateSegment'>;
+
+const CONTEXT_SIZE = 512;
+
+/** The binding's native code prints each prompt's tokens. `open` reuses the lowest free descriptor. */
+function discardProcessOutput(): void {
+  for (const fileDescriptor of [1, 2]) {
+    closeSync(fileDescriptor);
+    openSync(devNull, 'w');
+  }
+}
+
+/** The model writes "<unk>" for characters that its vocabulary lacks: those copied from `sourceText`, "À" and "Ç". */
+function replaceUnknownTokens(output: string, sourceText: string, target: string): string {
+  const unknownRuns = sourceText.match(/[^\p{sc=Latn}\p{sc=Zyyy}\p{M}]+|[<{}~^\\¥₹₩₽₺]+/gu) ?? [];
+  const text = output.trim().replace(/<unk>/g, (token) => unknownRuns.shift() ?? token);
+  const repairedText = target === 'fr' ? text.replace(/^<unk> /, 'À ').replace(/^<unk>a /, 'Ça ') : text;
+  return repairedText.replace(/<unk>/g, '').replace(/ {2,}/g, ' ');
+}
+
+export async function createWorker({ modelPath, threadCount }: T5WorkerOptions): Promise<T5Worker> {
+  discardProcessOutput();
+  const context = await loadModel({
+    model: modelPath,
+    n_ctx: CONTEXT_SIZE,
+    n_batch: CONTEXT_SIZE,
+    n_ubatch: CONTEXT_SIZE,
+    n_parallel: 1,
+    n_threads: threadCount,
+    n_gpu_layers: 0,
+    ctx_shift: false,
+  });
+  const queue = new PQueue({ concurrency: 1 });
+
+  async function generateText({ text, target, isRetry }: SegmentRequest, signal: AbortSignal): Promise<SegmentResult> {
+    signal.throwIfAborted();
+    const maxTokenCount = Math.min(CONTEXT_SIZE - 2, 32 + text.length);
+    const { temperature, topP, topK, seed } = RETRY_SAMPLING;
+    const stopCompletion = (): void => context.stopCompletion();
+    // The binding would otherwise reuse decoder state that belongs to the previous encoder input.
+    context.clearCache();
+    signal.addEventListener('abort', stopCompletion);
+    try {
+      const result = await context.completion({
+        // The binding parses control tokens in a prompt; a space keeps "</s>" in user text literal.
+        prompt: `translate English to ${findLanguage(target)?.name}: ${text.replace(/<(?=\/s>|pad>|unk>|extra_id_)/g, '< ')}`,
+        n_predict: maxTokenCount,
+        ...(isRetry ? { temperature, top_p: topP, top_k: topK, seed } : { temperature: 0, top_k: 1 }),
+      });
+      return {
+        text: replaceUnknownTokens(result.text, text, target),
+        isTruncated: result.context_full || result.tokens_predicted >= maxTokenCount - 1,
+      };
+    } finally {
+      signal.removeEventListener('abort', stopCompletion);
+    }
+  }
+
+  return {
+    translateSegment: (request, signal) =>
+      queue.add(() => generateText(request, signal), { priority: -request.requestLength }),
+  };
+}
