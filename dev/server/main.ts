@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { loadConfiguration } from '@translator-scanner/server/configuration.ts';
+import { loadConfigurationOrExit } from '@translator-scanner/server/configuration.ts';
 import { selectEngineLoaders } from '@translator-scanner/server/engines/select-engine-loaders.ts';
 import { startServer } from '@translator-scanner/server/start-server.ts';
 import { loadSmallOcrEngine } from './ocr/load-small-ocr-engine.ts';
@@ -10,7 +10,11 @@ import { loadSmallTranslationEngine } from './translation/load-small-translation
 const { 'small-models': isSmallModelRequested } = parseArgs({
   options: { 'small-models': { type: 'boolean', default: false } },
 }).values;
-const configuration = loadConfiguration({ LOG_LEVEL: 'warn', CORS_ORIGINS: 'http://localhost:8081', ...process.env });
+const configuration = loadConfigurationOrExit({
+  LOG_LEVEL: 'warn',
+  CORS_ORIGINS: 'http://localhost:8081',
+  ...process.env,
+});
 const loaders = selectEngineLoaders(configuration);
 
 await startServer(configuration, {

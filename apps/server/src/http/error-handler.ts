@@ -1,6 +1,7 @@
 import { HTTP_STATUS_BY_ERROR_CODE, type ApiErrorCode } from '@translator-scanner/contracts';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../api-error.ts';
+import { redactMessage } from './redact-message.ts';
 
 const DEFAULT_RETRY_AFTER_SECONDS = 2;
 const ERROR_CODES_BY_STATUS: Record<number, ApiErrorCode> = {
@@ -10,13 +11,14 @@ const ERROR_CODES_BY_STATUS: Record<number, ApiErrorCode> = {
 };
 
 function convertToApiError(error: Error & Partial<FastifyError>, request: FastifyRequest): ApiError {
-  if (error instanceof ApiError) return error;
+  if (error instanceof ApiError) {
+    return error.code === 'engine_unavailable' ? new ApiError(error.code, redactMessage(error.message)) : error;
+  }
   if (error.name === 'AbortError') return new ApiError('server_busy', 'The request was cancelled');
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError(ERROR_CODES_BY_STATUS[error.statusCode] ?? 'invalid_request', error.message);
   }
-  // The message is omitted because a library may quote user text in it.
-  request.log.error({ errorName: error.name, stack: error.stack?.replace(error.message, '') }, 'Unhandled error');
+  request.log.error({ err: error }, 'Unhandled error');
   return new ApiError('internal_error', 'Internal server error');
 }
 
