@@ -1,6 +1,5 @@
 import { closeSync, openSync } from 'node:fs';
 import { devNull } from 'node:os';
-import { loadModel } from '@fugood/llama.node';
 import { findLanguage } from '@translator-scanner/contracts';
 import {
   RETRY_SAMPLING,
@@ -9,6 +8,7 @@ import {
   type TranslationEngine,
 } from '@translator-scanner/server/translation/translation-engine.ts';
 import PQueue from 'p-queue';
+import { loadModel } from './llama-node-binding.ts';
 
 export interface T5WorkerOptions {
   modelPath: string;
