@@ -5,6 +5,7 @@ import PQueue from 'p-queue';
 import { ApiError } from '../api-error.ts';
 import {
   DEFAULT_TRANSCRIPT_QUEUE_LIMITS,
+  runTranscriptJob,
   type TranscriptProcessor,
   type TranscriptQueue,
   type TranscriptQueueLimits,
@@ -25,11 +26,8 @@ export function createMemoryTranscriptQueue(
       const transcript: Transcript = { id: randomUUID(), status: 'queued' };
       const completion = queue.add(async () => {
         transcript.status = 'processing';
-        try {
-          Object.assign(transcript, { text: await processJob(request, abortController.signal), status: 'completed' });
-        } catch {
-          Object.assign(transcript, { status: 'error', error: 'Transcription failed' });
-        }
+        Object.assign(transcript, await runTranscriptJob(processJob, request, abortController.signal));
+        // A closure would keep `request`, and so the audio, in memory until the timer fires.
         setTimeout(jobs.delete.bind(jobs, transcript.id), retentionMs).unref();
       });
       jobs.set(transcript.id, { transcript, completion });
@@ -38,7 +36,7 @@ export function createMemoryTranscriptQueue(
     async pollJob(id, timeoutMs) {
       const job = jobs.get(id);
       if (job && timeoutMs > 0) await Promise.race([job.completion, delay(timeoutMs)]);
-      return job?.transcript;
+      return job && { ...job.transcript };
     },
     async close() {
       queue.clear();

@@ -1,0 +1,30 @@
+import { Tinypool } from 'tinypool';
+import { ApiError } from '../../api-error.ts';
+import { validateWav } from './validate-wav.ts';
+
+const MAX_QUEUED_FILE_COUNT = 32;
+
+/** Decodes uploads in a worker thread, because resampling a long clip would block the HTTP event loop. */
+export class AudioDecoder {
+  #pool: Tinypool | undefined;
+
+  /** Returns 16 kHz mono samples. @throws ApiError unless `file` is a valid WAV file within the limits. */
+  async decodeFile(file: Buffer): Promise<Float32Array> {
+    const validatedFile = validateWav(file);
+    this.#pool ??= new Tinypool({
+      filename: new URL('./decode-wav.ts', import.meta.url).href,
+      name: 'decodeWav',
+      minThreads: 1,
+      maxThreads: 1,
+      execArgv: [],
+    });
+    if (this.#pool.queueSize >= MAX_QUEUED_FILE_COUNT) {
+      throw new ApiError('server_busy', `The audio decoding queue is full (${MAX_QUEUED_FILE_COUNT} files)`);
+    }
+    return (await this.#pool.run(validatedFile)) as Float32Array;
+  }
+
+  async close(): Promise<void> {
+    await this.#pool?.destroy();
+  }
+}

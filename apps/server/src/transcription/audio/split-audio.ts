@@ -1,0 +1,27 @@
+import { SAMPLE_RATE } from '../transcription-engine.ts';
+import { computeFrameLevels, FRAME_SAMPLE_COUNT } from './audio-levels.ts';
+
+const PAUSE_RADIUS_FRAMES = 5;
+
+/** Returns the sample index of the quietest half second in the last two thirds of `samples`. */
+function findPauseIndex(samples: Float32Array): number {
+  const levels = computeFrameLevels(samples);
+  let pause = { frameIndex: 0, level: Infinity };
+  for (let frameIndex = Math.ceil(levels.length / 3); frameIndex < levels.length - PAUSE_RADIUS_FRAMES; frameIndex++) {
+    // Triangular weights prefer a long pause, and center the cut in a short one.
+    let level = 0;
+    for (let offset = -PAUSE_RADIUS_FRAMES; offset <= PAUSE_RADIUS_FRAMES; offset++) {
+      level += levels[frameIndex + offset]! * (PAUSE_RADIUS_FRAMES + 1 - Math.abs(offset));
+    }
+    if (level <= pause.level) pause = { frameIndex, level };
+  }
+  return (pause.frameIndex + 0.5) * FRAME_SAMPLE_COUNT;
+}
+
+/** Splits `samples` into consecutive chunks of at most `maxChunkSeconds`, which must be 1 or more. */
+export function splitAudioAtPauses(samples: Float32Array, maxChunkSeconds: number): Float32Array[] {
+  const maxSampleCount = maxChunkSeconds * SAMPLE_RATE;
+  if (samples.length <= maxSampleCount) return [samples];
+  const pauseIndex = findPauseIndex(samples.subarray(0, maxSampleCount));
+  return [samples.slice(0, pauseIndex), ...splitAudioAtPauses(samples.subarray(pauseIndex), maxChunkSeconds)];
+}
