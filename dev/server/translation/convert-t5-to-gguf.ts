@@ -1,16 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { readSafetensors } from '../gguf/read-safetensors.ts';
 import { writeGguf, type GgufMetadata, type GgufTensor } from '../gguf/write-gguf.ts';
+import { createUnigramTokenizerMetadata } from './unigram-tokenizer-metadata.ts';
 
 interface TokenizerFile {
   added_tokens: { id: number }[];
   normalizer: { precompiled_charsmap: string };
   model: { vocab: [piece: string, score: number][] };
 }
-
-const VOCABULARY_SIZE = 32_128;
-const UNKNOWN_TOKEN_ID = 2;
-const TOKEN_TYPES = { normal: 1, unknown: 2, control: 3, unused: 5 };
 
 const T5_SMALL_METADATA: GgufMetadata = {
   'general.architecture': 't5',
@@ -44,24 +41,19 @@ const TENSOR_NAME_REPLACEMENTS: [RegExp, string][] = [
 
 async function readTokenizerMetadata(path: string): Promise<GgufMetadata> {
   const { added_tokens: addedTokens, normalizer, model } = JSON.parse(await readFile(path, 'utf8')) as TokenizerFile;
-  // The embedding matrix has more rows than the tokenizer has pieces.
-  const pieces = Array.from({ length: VOCABULARY_SIZE }, (_, id) => model.vocab[id]);
-  const tokenTypes = Int32Array.from(pieces, (piece) => (piece ? TOKEN_TYPES.normal : TOKEN_TYPES.unused));
-  for (const { id } of addedTokens) tokenTypes[id] = TOKEN_TYPES.control;
-  tokenTypes[UNKNOWN_TOKEN_ID] = TOKEN_TYPES.unknown;
   return {
-    'tokenizer.ggml.model': 't5',
-    'tokenizer.ggml.tokens': pieces.map((piece, id) => piece?.[0] ?? `[PAD${id}]`),
-    'tokenizer.ggml.scores': Float32Array.from(pieces, (piece) => piece?.[1] ?? -10_000),
-    'tokenizer.ggml.token_type': tokenTypes,
+    ...createUnigramTokenizerMetadata({
+      vocabularySize: 32_128,
+      pieces: model.vocab,
+      controlTokenIds: addedTokens.map(({ id }) => id),
+      unknownTokenId: 2,
+    }),
     'tokenizer.ggml.precompiled_charsmap': Int8Array.from(Buffer.from(normalizer.precompiled_charsmap, 'base64')),
     'tokenizer.ggml.add_space_prefix': true,
     'tokenizer.ggml.remove_extra_whitespaces': true,
-    'tokenizer.ggml.add_bos_token': false,
     'tokenizer.ggml.add_eos_token': true,
     'tokenizer.ggml.padding_token_id': 0,
     'tokenizer.ggml.eos_token_id': 1,
-    'tokenizer.ggml.unknown_token_id': UNKNOWN_TOKEN_ID,
   };
 }
 

@@ -1,22 +1,30 @@
-export interface LanguageDetection {
-  /** A listed language code, or `und`. */
-  language: string;
-  /** From 0 to 1. */
-  confidence: number;
-}
+import { UNDETERMINED_LANGUAGE } from '@translator-scanner/contracts';
+import { InferenceProcess } from '../inference/inference-process.ts';
+import type { DetectionWorker } from './detection/detection-worker.ts';
+import type { LanguageDetection } from './detection/language-vote.ts';
+import { hasTranslatableText, removeVerbatimSpans } from './verbatim-spans.ts';
 
 export interface LanguageDetector {
+  /** `preferredLanguages` win when the text alone leaves the result uncertain. */
   detectLanguage(text: string, preferredLanguages?: readonly string[]): Promise<LanguageDetection>;
   close(): Promise<void>;
 }
 
+const MAX_PENDING_DETECTION_COUNT = 1024;
+
 export function createLanguageDetector(): LanguageDetector {
-  return {
-    async detectLanguage(text) {
-      const { eld } = await import('eld/large');
-      const result = eld.detect(text);
-      return { language: result.language || 'und', confidence: result.isReliable() ? 1 : 0 };
+  const inferenceProcess = new InferenceProcess<DetectionWorker>({
+    moduleUrl: new URL('./detection/detection-worker.ts', import.meta.url),
+    maxPendingTaskCount: MAX_PENDING_DETECTION_COUNT,
+  });
+  const detector: LanguageDetector = {
+    async detectLanguage(text, preferredLanguages = []) {
+      if (!hasTranslatableText(text)) return { language: UNDETERMINED_LANGUAGE, confidence: 0 };
+      return inferenceProcess.callMethod('detectLanguage', { text: removeVerbatimSpans(text), preferredLanguages });
     },
-    close: () => Promise.resolve(),
+    close: () => inferenceProcess.close(),
   };
+  // Loads the models before the first request. A load failure recurs in that request, which reports it.
+  detector.detectLanguage('warm-up').catch(() => undefined);
+  return detector;
 }

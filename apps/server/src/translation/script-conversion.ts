@@ -15,6 +15,7 @@ const SERBIAN_LATIN_PATTERN = new RegExp(SERBIAN_LATIN_LETTERS.join('|'), 'gi');
 const FOREIGN_TOKEN_PATTERN =
   /[\p{sc=Latn}--[a-pr-vzčćđšžA-PR-VZČĆĐŠŽ]]|[@°]|:\/\/|\w\.[a-z]{2}|[A-Za-z]\d|\d[A-Z]|[a-z][A-Z]/v;
 
+const foreignLetterPatterns = new Map<ScriptCode, RegExp>();
 let simplifiedConverter: ConverterFunction | undefined;
 let traditionalConverter: ConverterFunction | undefined;
 
@@ -66,14 +67,19 @@ export function convertToLanguageScript(text: string, language: string): string 
 }
 
 /**
- * True when at least half of the letters of `text` are in the script of `language`, or when it has no letters.
+ * Returns the fraction of the letters of `text` that are in `script`, or 1 when it has no letters.
  * Letters are weighted by UTF-8 length, so that a Latin name does not outweigh a Chinese sentence around it.
  */
+export function computeScriptFraction(text: string, script: ScriptCode): number {
+  const scriptClasses = (UNICODE_SCRIPTS[script] ?? [script]).map((name) => `\\p{scx=${name}}`).join('');
+  const letters = text.replace(/\P{L}+/gu, '');
+  if (!foreignLetterPatterns.has(script)) foreignLetterPatterns.set(script, new RegExp(`[^${scriptClasses}]+`, 'gu'));
+  const scriptLetters = letters.replace(foreignLetterPatterns.get(script)!, '');
+  return letters === '' ? 1 : Buffer.byteLength(scriptLetters) / Buffer.byteLength(letters);
+}
+
+/** True when at least half of the letters of `text` are in the script of `language`, or when it has no letters. */
 export function isInLanguageScript(text: string, language: string): boolean {
   const script = findLanguage(language)?.script;
-  if (!script) return true;
-  const scriptClasses = (UNICODE_SCRIPTS[script] ?? [script]).map((name) => `\\p{scx=${name}}`).join('');
-  const letters = text.replace(/\P{L}/gu, '');
-  const foreignLetters = letters.replace(new RegExp(`[${scriptClasses}]`, 'gu'), '');
-  return Buffer.byteLength(foreignLetters) * 2 <= Buffer.byteLength(letters);
+  return !script || computeScriptFraction(text, script) >= 0.5;
 }

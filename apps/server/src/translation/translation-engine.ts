@@ -29,6 +29,8 @@ export interface TranslationEngine extends Engine {
   sourceLanguages: ReadonlySet<string>;
   targetLanguages: ReadonlySet<string>;
   segmentation: SegmentationOptions;
+  /** Phrases of the engine's prompt. An output that has one which the source lacks is an echo of the prompt. */
+  promptPhrases?: readonly string[];
   translateSegment(request: SegmentRequest, signal: AbortSignal): Promise<SegmentResult>;
 }
 
