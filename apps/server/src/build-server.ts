@@ -68,7 +68,12 @@ export async function buildServer({
     await Promise.all([languageDetector, ...Object.values(engines)].map((resource) => resource.close()));
   });
 
-  await server.register(cors, { origin: configuration.CORS_ORIGINS, exposedHeaders: ['retry-after'], maxAge: 3600 });
+  await server.register(cors, {
+    origin: configuration.CORS_ORIGINS,
+    exposedHeaders: ['retry-after'],
+    maxAge: 3600,
+    strictPreflight: false,
+  });
   await registerOpenApi(server);
   await server.register(healthRoutes, { engines });
   await server.register(async (api) => {

@@ -25,9 +25,11 @@ const variablesSchema = z.object({
   ACCESS_TOKEN: secretSchema.optional(),
   CORS_ORIGINS: createListSchema(httpUrlSchema.transform((url) => new URL(url).origin)),
   TRUSTED_PROXIES: createListSchema(
-    z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
-      error: 'Expected an IP address, a CIDR range or "loopback"',
-    }),
+    z
+      .union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')], {
+        error: 'Expected an IP address, a CIDR range or "loopback"',
+      })
+      .refine((range) => !range.endsWith('/0'), 'A /0 range would let every client choose its own address'),
   ),
   RATE_LIMIT_PER_MINUTE: positiveIntegerSchema.default(1800),
   HANDLER_TIMEOUT_MS: positiveIntegerSchema.max(3_600_000).default(300_000),

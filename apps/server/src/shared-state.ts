@@ -1,5 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
+import { ApiError } from './api-error.ts';
 import type { Configuration } from './configuration.ts';
+import { reportApiError } from './http/error-handler.ts';
 import { createMemoryRequestCounter, type RequestCounter } from './http/rate-limit.ts';
 import { createPostgresRequestCounter } from './postgres/postgres-request-counter.ts';
 import { PostgresTranscriptQueue } from './postgres/postgres-transcript-queue.ts';
@@ -36,6 +38,7 @@ export async function createSharedState(
     try {
       return await options.processJob(request, signal);
     } catch (error) {
+      if (error instanceof ApiError) throw reportApiError(error, options.logger);
       if (!signal.aborted) options.logger.error({ err: error }, 'Transcription failed');
       throw error;
     }

@@ -8,7 +8,7 @@ function formatStatus({ state, model, downloadedBytes = 0, totalBytes, error, no
   const prefix = model ? `${model}: ` : '';
   if (state === 'failed') return `${prefix}failed: ${error}`;
   if (state === 'ready') return `${prefix}ready${notice ? ` (${notice})` : ''}`;
-  if (state === 'loading' || !totalBytes) return `${prefix}${state}`;
+  if (state === 'loading' || !totalBytes) return `${prefix}${state}${error ? ` (${error})` : ''}`;
   const bar = '#'.repeat(Math.floor((BAR_WIDTH * downloadedBytes) / totalBytes)).padEnd(BAR_WIDTH, '-');
   return `${prefix}downloading [${bar}] ${Math.round(totalBytes / 1e6)} MB`;
 }

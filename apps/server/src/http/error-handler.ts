@@ -1,5 +1,5 @@
 import { HTTP_STATUS_BY_ERROR_CODE, type ApiErrorCode } from '@translator-scanner/contracts';
-import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import type { FastifyBaseLogger, FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ApiError } from '../api-error.ts';
 import { redactMessage } from './redact-message.ts';
 
@@ -10,10 +10,15 @@ const ERROR_CODES_BY_STATUS: Record<number, ApiErrorCode> = {
   415: 'unsupported_media_type',
 };
 
+/** Logs `error` if the operator must act on it, and returns the form that a client may see. */
+export function reportApiError(error: ApiError, logger: FastifyBaseLogger): ApiError {
+  if (error.code !== 'engine_unavailable') return error;
+  logger.error(error.message);
+  return new ApiError(error.code, redactMessage(error.message));
+}
+
 function convertToApiError(error: Error & Partial<FastifyError>, request: FastifyRequest): ApiError {
-  if (error instanceof ApiError) {
-    return error.code === 'engine_unavailable' ? new ApiError(error.code, redactMessage(error.message)) : error;
-  }
+  if (error instanceof ApiError) return reportApiError(error, request.log);
   if (error.name === 'AbortError') return new ApiError('server_busy', 'The request was cancelled');
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError(ERROR_CODES_BY_STATUS[error.statusCode] ?? 'invalid_request', error.message);

@@ -5,7 +5,12 @@ import type { FastifyBaseLogger } from 'fastify';
 import { PgBoss, type Job, type JobWithMetadata } from 'pg-boss';
 import { z } from 'zod';
 import { ApiError } from '../api-error.ts';
-import type { TranscriptProcessor, TranscriptQueue, TranscriptQueueLimits } from '../transcription/transcript-queue.ts';
+import {
+  runTranscriptJob,
+  type TranscriptProcessor,
+  type TranscriptQueue,
+  type TranscriptQueueLimits,
+} from '../transcription/transcript-queue.ts';
 import type { TranscriptionRequest } from '../transcription/transcription-engine.ts';
 import {
   createAudioTable,
@@ -33,8 +38,8 @@ const WORKER_OPTIONS = {
 const jobIdSchema = z.uuid();
 
 type JobData = Omit<TranscriptionRequest, 'samples'>;
-/** `text` is absent when the engine failed. It is JSON-encoded, because jsonb rejects U+0000 and lone surrogates. */
-type JobOutput = { text?: string };
+/** The result is a JSON string, because jsonb rejects U+0000 and lone surrogates. */
+type JobOutput = { resultJson: string };
 
 interface PostgresTranscriptQueueOptions {
   databaseUrl: string;
@@ -48,10 +53,8 @@ interface PostgresTranscriptQueueOptions {
 function convertToTranscript({ id, state, output }: JobWithMetadata<unknown>): Transcript {
   if (state === 'created' || state === 'retry') return { id, status: 'queued' };
   if (state === 'active') return { id, status: 'processing' };
-  const text = (output as JobOutput | null)?.text;
-  return text === undefined
-    ? { id, status: 'error', error: 'Transcription failed' }
-    : { id, status: 'completed', text: JSON.parse(text) as string };
+  if (state !== 'completed') return { id, status: 'error', error: 'No replica could complete the job' };
+  return { ...(JSON.parse((output as JobOutput).resultJson) as Transcript), id };
 }
 
 /** A queue that replicas share. A job whose replica stops sending heartbeats runs again on another. */
@@ -148,15 +151,12 @@ export class PostgresTranscriptQueue implements TranscriptQueue {
     }
   }
 
-  /** A rejection makes pg-boss store the error and retry, so an engine failure resolves instead. */
+  /** An engine failure is the job's result. Only a rejection makes pg-boss run the job again. */
   async #runJob({ id, data, signal }: Job<JobData>): Promise<JobOutput> {
     const samples = await readAudio(this.#boss.getDb(), id);
-    try {
-      return { text: JSON.stringify(await this.#options.processJob({ ...data, samples }, signal)) };
-    } catch {
-      signal.throwIfAborted();
-      return {};
-    }
+    const result = await runTranscriptJob(this.#options.processJob, { ...data, samples }, signal);
+    signal.throwIfAborted();
+    return { resultJson: JSON.stringify(result) };
   }
 
   async #accessDatabase<T>(operation: () => Promise<T>): Promise<T> {
