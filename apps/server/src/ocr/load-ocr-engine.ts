@@ -1,6 +1,32 @@
 import type { EngineContext } from '../engines/engine.ts';
+import { readManifestEntry } from '../models/model-manifest.ts';
+import { DEFAULT_OCR_MANIFEST } from './default-ocr-manifest.ts';
 import type { OcrEngine } from './ocr-engine.ts';
+import { ocrManifestSchema, type OcrManifest } from './ocr-manifest.ts';
+import type { OcrWorkerOptions } from './ocr-worker.ts';
+import { startOcrProcess } from './start-ocr-process.ts';
 
-export async function loadOcrEngine(_context: EngineContext): Promise<OcrEngine> {
-  throw new Error('The ocr engine is not implemented');
+/** `defaultManifest` applies unless `MODEL_MANIFEST` has an `ocr` entry. */
+export async function loadOcrEngine(
+  context: EngineContext,
+  defaultManifest: OcrManifest = DEFAULT_OCR_MANIFEST,
+): Promise<OcrEngine> {
+  const { configuration, modelStore } = context;
+  const manifest = readManifestEntry(configuration, 'ocr', ocrManifestSchema) ?? defaultManifest;
+  context.updateStatus({ model: manifest.name });
+
+  const { detector, ...recognizerPaths } = await modelStore.resolveFiles(
+    { detector: manifest.detector, ...manifest.recognizer },
+    context,
+  );
+  const workerOptions: OcrWorkerOptions = {
+    threadCount: configuration.INFERENCE_THREAD_COUNT,
+    detectorPath: detector,
+    recognizerPaths,
+    scriptRecognizers: [],
+  };
+  for (const { script, ...files } of manifest.scriptRecognizers) {
+    workerOptions.scriptRecognizers.push({ script, ...(await modelStore.resolveFiles(files, context)) });
+  }
+  return startOcrProcess(new URL('./ocr-worker.ts', import.meta.url), workerOptions, context.signal);
 }

@@ -1,0 +1,41 @@
+import { LANGUAGES, type ScriptCode } from '@translator-scanner/contracts';
+import { configureOcrProcess } from './configure-ocr-process.ts';
+import { loadPaddleLineDetector } from './detection/paddle-line-detector.ts';
+import { createOcrPipeline } from './ocr-pipeline.ts';
+import { loadPaddleLineRecognizer, type RecognizerPaths } from './recognition/paddle-line-recognizer.ts';
+import {
+  createTesseractRecognizers,
+  findLanguageRecognizer,
+  type RecognizerSet,
+} from './recognition/recognizer-set.ts';
+import { TesseractPool } from './recognition/tesseract-pool.ts';
+import type { OcrWorker } from './start-ocr-process.ts';
+
+const PRIMARY_SCRIPTS: readonly ScriptCode[] = ['Latn', 'Hans', 'Hant', 'Jpan'];
+
+export interface OcrWorkerOptions {
+  threadCount: number;
+  detectorPath: string;
+  recognizerPaths: RecognizerPaths;
+  scriptRecognizers: (RecognizerPaths & { script: ScriptCode })[];
+}
+
+export async function createWorker({ threadCount, ...options }: OcrWorkerOptions): Promise<OcrWorker> {
+  configureOcrProcess(threadCount);
+  const detectLines = await loadPaddleLineDetector(options.detectorPath, threadCount);
+  const recognizers: RecognizerSet = {
+    primary: await loadPaddleLineRecognizer(options.recognizerPaths, threadCount),
+    tesseract: createTesseractRecognizers(new TesseractPool(threadCount)),
+    dedicated: [],
+  };
+  for (const { script, ...paths } of options.scriptRecognizers) {
+    recognizers.dedicated.push({ script, recognizeLine: await loadPaddleLineRecognizer(paths, threadCount) });
+  }
+  const languages = LANGUAGES.filter(
+    ({ code, script }) => PRIMARY_SCRIPTS.includes(script) || findLanguageRecognizer(recognizers, code),
+  );
+  return {
+    getCapabilities: () => ({ languages: languages.map(({ code }) => code) }),
+    readImage: createOcrPipeline(detectLines, recognizers),
+  };
+}

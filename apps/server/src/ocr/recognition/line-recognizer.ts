@@ -1,0 +1,37 @@
+import type { CornerPoints } from '@translator-scanner/contracts';
+import type { RgbImage } from '../image/rgb-image.ts';
+import { computeWeightedMean } from '../statistics.ts';
+
+export interface Word {
+  text: string;
+  /** From 0 to 1. */
+  confidence: number;
+  /** The left and right edges, as fractions of the line's width. */
+  start: number;
+  end: number;
+  /** False between the words of a script that is written without spaces. */
+  hasLeadingSpace: boolean;
+}
+
+export interface RecognizedLine {
+  box: CornerPoints;
+  /** In logical order. */
+  words: Word[];
+}
+
+export type LineRecognizer = (image: RgbImage, box: CornerPoints) => Promise<Word[]>;
+
+export function joinWords(words: readonly Word[]): string {
+  return words
+    .map(({ text, hasLeadingSpace }, index) => (hasLeadingSpace && index > 0 ? ` ${text}` : text))
+    .join('')
+    .normalize('NFC');
+}
+
+export function computeConfidence(words: readonly Word[]): number {
+  return computeWeightedMean(
+    words,
+    ({ confidence }) => confidence,
+    ({ text }) => text.length,
+  );
+}

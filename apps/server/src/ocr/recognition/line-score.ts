@@ -1,0 +1,30 @@
+import type { ScriptCode } from '@translator-scanner/contracts';
+import { getAspectRatio } from '../geometry.ts';
+import { sumBy } from '../statistics.ts';
+import { computeConfidence, type RecognizedLine, type Word } from './line-recognizer.ts';
+
+/** In line heights: what the padding of a box and the spaces between its words may leave uncovered. */
+const MIN_SPAN_LENGTH = 1.2;
+const UNICODE_SCRIPTS: Partial<Record<ScriptCode, string>> = { Kore: 'Hang', Jpan: 'Hani', Hans: 'Hani', Hant: 'Hani' };
+
+export type Span = Pick<Word, 'start' | 'end'>;
+
+/** Returns the parts of a line, left to right, that are long enough to hold a word and that no word covers. */
+export function findUncoveredSpans({ box, words }: RecognizedLine): Span[] {
+  const spans: Span[] = [];
+  let coveredEnd = 0;
+  for (const { start, end } of [...words.toSorted((left, right) => left.start - right.start), { start: 1, end: 1 }]) {
+    if ((start - coveredEnd) * getAspectRatio(box) >= MIN_SPAN_LENGTH) spans.push({ start: coveredEnd, end: start });
+    coveredEnd = Math.max(coveredEnd, end);
+  }
+  return spans;
+}
+
+/** Confidence weighted by decoded width, from 0 to 1: a recognizer is confident about a line whose foreign part it skips. */
+export function scoreLine(line: RecognizedLine): number {
+  return computeConfidence(line.words) * (1 - sumBy(findUncoveredSpans(line), ({ start, end }) => end - start));
+}
+
+export function countScriptLetters(text: string, script: ScriptCode): number {
+  return text.match(new RegExp(`[[\\p{L}\\p{M}]&&\\p{scx=${UNICODE_SCRIPTS[script] ?? script}}]`, 'gv'))?.length ?? 0;
+}

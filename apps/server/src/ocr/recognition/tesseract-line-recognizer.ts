@@ -1,0 +1,53 @@
+import Tesseract from 'tesseract.js';
+import { getAspectRatio } from '../geometry.ts';
+import { cropBox } from '../image/crop-box.ts';
+import { normalizeContrast } from '../image/normalize-contrast.ts';
+import type { LineRecognizer, Word } from './line-recognizer.ts';
+import type { TesseractPool } from './tesseract-pool.ts';
+import type { TesseractProfile } from './tesseract-profiles.ts';
+
+const INPUT_HEIGHT = 48;
+const MIN_INPUT_WIDTH = 16;
+const MAX_INPUT_WIDTH = 4800;
+const DIRECTION_MARK_PATTERN = /[\u200E\u200F]/g;
+
+function extractWords({ blocks, text }: Tesseract.Page, width: number): Word[] {
+  let textOffset = 0;
+  return (blocks ?? [])
+    .flatMap(({ paragraphs }) => paragraphs.flatMap(({ lines }) => lines.flatMap(({ words }) => words)))
+    .map((word) => {
+      // Tesseract splits Thai and Korean into syllables; only the page text tells which of them a space precedes.
+      const wordOffset = text.indexOf(word.text, textOffset);
+      const hasLeadingSpace = textOffset === 0 || /\s/.test(text.slice(textOffset, wordOffset));
+      textOffset = Math.max(textOffset, wordOffset + word.text.length);
+      return {
+        text: word.text.replace(DIRECTION_MARK_PATTERN, '').replaceAll('\u0E4D\u0E32', '\u0E33').trim(),
+        confidence: word.confidence / 100,
+        start: word.bbox.x0 / width,
+        end: word.bbox.x1 / width,
+        hasLeadingSpace,
+      };
+    })
+    .filter((word) => word.text !== '');
+}
+
+export function createTesseractLineRecognizer(
+  pool: TesseractPool,
+  { model, script, excludedLetters = '' }: TesseractProfile,
+): LineRecognizer {
+  const parameters = {
+    tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE,
+    tessedit_char_blacklist: excludedLetters,
+    tessedit_do_invert: '0',
+    // In right-to-left text this option assigns each space to the wrong word.
+    preserve_interword_spaces: script === 'Arab' || script === 'Hebr' ? '0' : '1',
+  };
+  return async (image, box) => {
+    const width = Math.min(MAX_INPUT_WIDTH, Math.max(MIN_INPUT_WIDTH, Math.round(getAspectRatio(box) * INPUT_HEIGHT)));
+    const values = normalizeContrast(cropBox(image, box, width, INPUT_HEIGHT));
+    const page = await pool.recognizeImage(model, { values, width, height: INPUT_HEIGHT }, parameters, {
+      blocks: true,
+    });
+    return extractWords(page, width);
+  };
+}

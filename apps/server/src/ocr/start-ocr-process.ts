@@ -1,0 +1,29 @@
+import { InferenceProcess } from '../inference/inference-process.ts';
+import type { OcrEngine } from './ocr-engine.ts';
+
+const MAX_PENDING_IMAGE_COUNT = 16;
+
+export interface OcrWorker extends Pick<OcrEngine, 'readImage'> {
+  getCapabilities(): { languages: string[] };
+}
+
+/** Starts the child process whose `moduleUrl` creates an `OcrWorker`, and waits until its models are loaded. */
+export async function startOcrProcess(moduleUrl: URL, workerOptions: unknown, signal: AbortSignal): Promise<OcrEngine> {
+  const inferenceProcess = new InferenceProcess<OcrWorker>({
+    moduleUrl,
+    workerOptions,
+    maxPendingTaskCount: MAX_PENDING_IMAGE_COUNT,
+    environment: { ORT_DISABLE_TELEMETRY: '1' },
+  });
+  try {
+    const { languages } = await inferenceProcess.callMethod('getCapabilities', undefined, signal);
+    return {
+      languages: new Set(languages),
+      readImage: (request, requestSignal) => inferenceProcess.callMethod('readImage', request, requestSignal),
+      close: () => inferenceProcess.close(),
+    };
+  } catch (error) {
+    await inferenceProcess.close();
+    throw error;
+  }
+}
