@@ -75,6 +75,7 @@ export default defineConfig(
     rules: {
       ...Object.assign({}, ...typescriptEslint.configs.recommended.map((config) => config.rules)),
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
+      '@typescript-eslint/no-require-imports': ['error', { allow: ['\\.png$'] }],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
     },
   },

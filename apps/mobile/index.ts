@@ -1,0 +1,4 @@
+import { createDeviceDependencies } from './src/platform/native/device-dependencies';
+import { registerApp } from './src/register-app';
+
+registerApp(createDeviceDependencies());

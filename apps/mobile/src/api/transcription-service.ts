@@ -1,0 +1,36 @@
+import {
+  createTranscriptResponseSchema,
+  MAX_POLL_TIMEOUT_MS,
+  transcriptSchema,
+  type Transcript,
+} from '@translator-scanner/contracts';
+import { waitForDuration } from '../domain/wait-for-duration';
+import type { HttpClient } from './http-client';
+import { ServiceError } from './service-error';
+
+const POLL_INTERVAL_MS = 1000;
+const POLL_DEADLINE_MS = 180_000;
+
+export interface TranscriptionService {
+  /** Resolves with a record whose status is `completed` or `error`. */
+  transcribe(audioFile: Blob, languageCode: string, options?: { signal?: AbortSignal }): Promise<Transcript>;
+}
+
+export function createHttpTranscriptionService(sendRequest: HttpClient): TranscriptionService {
+  return {
+    async transcribe(audioFile, languageCode, { signal } = {}) {
+      const body = new FormData();
+      body.append('language_code', languageCode);
+      body.append('audio', audioFile);
+      const { id } = await sendRequest('/api/transcripts', { schema: createTranscriptResponseSchema, body, signal });
+      const path = `/api/transcripts/${encodeURIComponent(id)}?pollTimeoutMs=${MAX_POLL_TIMEOUT_MS}`;
+      for (const deadline = Date.now() + POLL_DEADLINE_MS; Date.now() < deadline;) {
+        const interval = waitForDuration(POLL_INTERVAL_MS);
+        const transcript = await sendRequest(path, { schema: transcriptSchema, signal });
+        if (transcript.status === 'completed' || transcript.status === 'error') return transcript;
+        await interval;
+      }
+      throw new ServiceError('timeout');
+    },
+  };
+}

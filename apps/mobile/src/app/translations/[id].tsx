@@ -1,0 +1,1 @@
+export { TranslationDetailScreen as default } from '../../features/translation/translation-detail-screen';

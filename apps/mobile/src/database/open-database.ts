@@ -1,0 +1,33 @@
+import { sql } from 'kysely';
+import type { SqlDatabase } from '../platform/sql-database';
+import { createDatabase, type Database } from './database';
+import { MIGRATIONS } from './migrations';
+
+export class NewerDatabaseError extends Error {
+  override readonly name = 'NewerDatabaseError';
+}
+
+/** Configures the connection and applies pending migrations. A newer or unreadable database is left unchanged. */
+export async function openDatabase(sqlDatabase: SqlDatabase, migrations = MIGRATIONS): Promise<Database> {
+  const database = createDatabase(sqlDatabase);
+  const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(database);
+  const storedVersion = rows[0]?.user_version ?? 0;
+  if (storedVersion > migrations.length) {
+    throw new NewerDatabaseError(
+      `Database version ${storedVersion} exceeds the supported version ${migrations.length}`,
+    );
+  }
+  // Reading the schema detects a corrupt file before anything is written to it.
+  await sql`SELECT count(*) FROM sqlite_master`.execute(database);
+  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) {
+    await sql.raw(`PRAGMA ${pragma}`).execute(database);
+  }
+  for (const [offset, statements] of migrations.slice(storedVersion).entries()) {
+    await database.transaction().execute(async (transaction) => {
+      for (const statement of [...statements, `PRAGMA user_version = ${storedVersion + offset + 1}`]) {
+        await sql.raw(statement).execute(transaction);
+      }
+    });
+  }
+  return database;
+}

@@ -1,0 +1,19 @@
+import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { useColors } from '../ui/theme';
+
+export function RootLayout(): ReactNode {
+  const { accent, background, surface, text, border } = useColors();
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      colors: { ...DefaultTheme.colors, primary: accent, card: surface, background, text, border },
+    }),
+    [accent, background, surface, text, border],
+  );
+  return (
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false }} />
+    </ThemeProvider>
+  );
+}

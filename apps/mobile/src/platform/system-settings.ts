@@ -1,0 +1,3 @@
+export interface SystemSettings {
+  openAppSettings(): Promise<void>;
+}

@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { AppRoot } from './navigation/app-root';
+import type { AppDependencies } from './platform/app-dependencies';
+import { observeDeviceState } from './platform/network-state';
+
+const routeContext = require.context('./app', true, /\.tsx$/);
+
+export function registerApp(dependencies: AppDependencies): void {
+  void preventAutoHideAsync();
+  observeDeviceState();
+  registerRootComponent(() => (
+    <AppRoot dependencies={dependencies}>
+      <ExpoRoot context={routeContext} />
+    </AppRoot>
+  ));
+}

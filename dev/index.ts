@@ -1,0 +1,11 @@
+import '@expo/metro-runtime';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { prepareZXingModule } from 'barcode-detector';
+import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
+import zxingReaderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
+
+// Without `locateFile`, the barcode reader loads its WebAssembly from a CDN.
+prepareZXingModule({ overrides: { locateFile: () => zxingReaderUrl } });
+
+// Skia reads the CanvasKit global when it is first imported, so the app is imported afterwards.
+void LoadSkiaWeb({ locateFile: () => canvasKitUrl }).then(() => import('./browser/start-app'));
