@@ -1,6 +1,6 @@
 import type { CornerPoints } from '@translator-scanner/contracts';
 import { getArea, getAspectRatio, getHeight, sliceBox } from '../geometry.ts';
-import { sumBy } from '../statistics.ts';
+import { maxBy, sumBy } from '../statistics.ts';
 import type { LineReader } from './line-reader.ts';
 import { joinWords, type RecognizedLine } from './line-recognizer.ts';
 import { findUncoveredSpans, scoreLine } from './line-score.ts';
