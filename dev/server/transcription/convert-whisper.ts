@@ -23,6 +23,9 @@ const TENSOR_NAME_REPLACEMENTS: [string | RegExp, string][] = [
   ['.fc', '.ffn.fc'],
 ];
 
+/** The matrices that are read once per token, where memory bandwidth is the limit. The encoder is faster in F32. */
+const QUANTIZED_TENSOR_PATTERN = /^dec\..*(token_embd|self_attn\.\w+|cross_attn\.(q|out)|fc\d)\.weight$/;
+
 async function readJsonFile<T>(path: string): Promise<T> {
   return JSON.parse(await readFile(path, 'utf8')) as T;
 }
@@ -46,7 +49,7 @@ function createFrontendTensors({
   ];
 }
 
-/** Converts a Whisper checkpoint to a Q8_0 GGUF file for transcribe.cpp. */
+/** Converts a Whisper checkpoint to a GGUF file for transcribe.cpp. */
 export async function convertWhisperToGguf(
   paths: Record<WhisperFileKey, string>,
   windowSeconds: number,
@@ -63,7 +66,7 @@ export async function convertWhisperToGguf(
       (result, [pattern, replacement]) => result.replace(pattern, replacement),
       sourceName,
     );
-    return { ...tensor, name, type: tensor.shape.length === 2 && !name.includes('pos_emb') ? 'Q8_0' : 'F32' };
+    return { ...tensor, name, type: QUANTIZED_TENSOR_PATTERN.test(name) ? 'Q8_0' : 'F32' };
   });
   await writeGguf(outputPath, createWhisperMetadata(configuration, windowSeconds), [
     ...createFrontendTensors(configuration.preprocessor),

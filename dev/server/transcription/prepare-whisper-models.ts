@@ -18,7 +18,7 @@ export async function prepareWhisperModels(
 
   async function prepareModel(name: string, windowSeconds: number): Promise<SpeechModel> {
     const path = await context.modelStore.resolveDerivedFile(
-      `${checkpointName}-${files.weights.revision.slice(0, 8)}-${windowSeconds}s-Q8_0.gguf`,
+      `${checkpointName}-${files.weights.revision.slice(0, 8)}-${windowSeconds}s-F32-Q8_0.gguf`,
       async (outputPath) =>
         convertWhisperToGguf(await context.modelStore.resolveFiles(files, context), windowSeconds, outputPath),
     );
