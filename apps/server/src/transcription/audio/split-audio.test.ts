@@ -1,0 +1,32 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { createWhiteNoise } from '../../../../../dev/server/transcription/test-signals.ts';
+import { SAMPLE_RATE } from '../transcription-engine.ts';
+import { splitAudioAtPauses } from './split-audio.ts';
+
+test('cuts in the longest pause of the window', () => {
+  const samples = createWhiteNoise(0.3, 12)
+    .fill(0, 6 * SAMPLE_RATE, 6.4 * SAMPLE_RATE)
+    .fill(0, 9 * SAMPLE_RATE, 9.1 * SAMPLE_RATE);
+  const durations = splitAudioAtPauses(samples, 10).map((chunk) => chunk.length / SAMPLE_RATE);
+  expect(durations).toEqual([expect.closeTo(6.2, 1), expect.closeTo(5.8, 1)]);
+});
+
+test('keeps every sample in order, in chunks within the limit', async () => {
+  const noise = createWhiteNoise(0.3, 63);
+  await fc.assert(
+    fc.asyncProperty(
+      fc.integer({ min: 1, max: noise.length }),
+      fc.constantFrom(10, 15, 30),
+      async (sampleCount, maxChunkSeconds) => {
+        const samples = noise.slice(0, sampleCount);
+        const chunks = splitAudioAtPauses(samples, maxChunkSeconds);
+        expect(chunks.every(({ length }) => length > 0 && length <= maxChunkSeconds * SAMPLE_RATE)).toBe(true);
+        expect(
+          Buffer.from(samples.buffer).equals(Buffer.concat(chunks.map((chunk) => Buffer.copyBytesFrom(chunk)))),
+        ).toBe(true);
+      },
+    ),
+    { seed: 5, numRuns: 20 },
+  );
+});
