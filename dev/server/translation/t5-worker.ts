@@ -1,6 +1,5 @@
 import { closeSync, openSync } from 'node:fs';
 import { devNull } from 'node:os';
-import { findLanguage } from '@translator-scanner/contracts';
 import {
   RETRY_SAMPLING,
   type SegmentRequest,
@@ -9,6 +8,7 @@ import {
 } from '@translator-scanner/server/translation/translation-engine.ts';
 import PQueue from 'p-queue';
 import { loadModel } from './llama-node-binding.ts';
+import { buildT5Prompt, repairT5Output } from './t5-text-format.ts';
 
 export interface T5WorkerOptions {
   modelPath: string;
@@ -27,14 +27,6 @@ function discardProcessOutput(): void {
   }
 }
 
-/** The model writes "<unk>" for characters that its vocabulary lacks: those copied from `sourceText`, "À" and "Ç". */
-function replaceUnknownTokens(output: string, sourceText: string, target: string): string {
-  const unknownRuns = sourceText.match(/[^\p{sc=Latn}\p{sc=Zyyy}\p{M}]+|[<{}~^\\¥₹₩₽₺]+/gu) ?? [];
-  const text = output.trim().replace(/<unk>/g, (token) => unknownRuns.shift() ?? token);
-  const repairedText = target === 'fr' ? text.replace(/^<unk> /, 'À ').replace(/^<unk>a /, 'Ça ') : text;
-  return repairedText.replace(/<unk>/g, '').replace(/ {2,}/g, ' ');
-}
-
 export async function createWorker({ modelPath, threadCount }: T5WorkerOptions): Promise<T5Worker> {
   discardProcessOutput();
   const context = await loadModel({
@@ -49,23 +41,22 @@ export async function createWorker({ modelPath, threadCount }: T5WorkerOptions):
   });
   const queue = new PQueue({ concurrency: 1 });
 
-  async function generateText({ text, target, isRetry }: SegmentRequest, signal: AbortSignal): Promise<SegmentResult> {
+  async function generateText(request: SegmentRequest, signal: AbortSignal): Promise<SegmentResult> {
     signal.throwIfAborted();
-    const maxTokenCount = Math.min(CONTEXT_SIZE - 2, 32 + text.length);
-    const { temperature, topP, topK, seed } = RETRY_SAMPLING;
+    const maxTokenCount = Math.min(CONTEXT_SIZE - 2, 32 + request.text.length);
     const stopCompletion = (): void => context.stopCompletion();
     // The binding would otherwise reuse decoder state that belongs to the previous encoder input.
     context.clearCache();
     signal.addEventListener('abort', stopCompletion);
     try {
+      const { temperature, topP, topK, seed } = RETRY_SAMPLING;
       const result = await context.completion({
-        // The binding parses control tokens in a prompt; a space keeps "</s>" in user text literal.
-        prompt: `translate English to ${findLanguage(target)?.name}: ${text.replace(/<(?=\/s>|pad>|unk>|extra_id_)/g, '< ')}`,
+        prompt: buildT5Prompt(request),
         n_predict: maxTokenCount,
-        ...(isRetry ? { temperature, top_p: topP, top_k: topK, seed } : { temperature: 0, top_k: 1 }),
+        ...(request.isRetry ? { temperature, top_p: topP, top_k: topK, seed } : { temperature: 0, top_k: 1 }),
       });
       return {
-        text: replaceUnknownTokens(result.text, text, target),
+        text: repairT5Output(result.text, request),
         isTruncated: result.context_full || result.tokens_predicted >= maxTokenCount - 1,
       };
     } finally {

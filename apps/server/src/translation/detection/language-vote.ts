@@ -10,15 +10,22 @@ export interface LanguageDetection {
 }
 
 // A log-linear model, fitted by maximum likelihood on the tuning split of the detection benchmark.
-const FASTTEXT_PROBABILITY_FLOOR = 0.0013;
-const ELD_WEIGHT = 1.2;
-const ELD_UNCOVERED_LANGUAGE_SCORE = 3.9;
-const CLD3_WEIGHT = 2.8;
+const FASTTEXT_PROBABILITY_FLOOR = 0.0014;
+const ELD_WEIGHT = 1.1;
+const ELD_UNCOVERED_LANGUAGE_SCORE = 3.8;
+const CLD3_WEIGHT = 2.6;
 /** eld has one label for each of these pairs. */
 const ELD_EQUIVALENT_CODES: Record<string, string> = { id: 'ms', nn: 'nb' };
 
 /** A preferred language wins unless another is this many times as probable. */
 const PREFERRED_LANGUAGE_ODDS = 20;
+/** Text of this many UTF-8 bytes or fewer ("Hi", "OK") says almost nothing, so a preferred language always wins. */
+const MAX_UNINFORMATIVE_BYTE_COUNT = 3;
+
+// A word or two is far more often in a widely used language. These log odds fall to zero at PRIOR_TEXT_LENGTH.
+const PRIOR_LOG_ODDS: Record<string, number> = { en: 4, ar: 3, de: 3, es: 3, fr: 3, hi: 3, it: 3, pt: 3, ru: 3 };
+const PRIOR_TEXT_LENGTH = 20;
+
 const MIN_SCRIPT_FRACTION = 0.3;
 
 /** Varieties that are told from their base language by characters, after the vote. */
@@ -58,12 +65,15 @@ export function selectLanguage(
   if (candidates.length === 0) return { language: UNDETERMINED_LANGUAGE, confidence: 0 };
   const [fastText, eld, cld3] = [classifiers.fastText(text), classifiers.eld(text), classifiers.cld3(text)];
   const preferredCodes = new Set(preferredLanguages.map((code) => BASE_CODES[code] ?? code));
+  const preferredOdds = Buffer.byteLength(text) > MAX_UNINFORMATIVE_BYTE_COUNT ? PREFERRED_LANGUAGE_ODDS : 1e9;
+  const priorWeight = Math.max(0, 1 - text.length / PRIOR_TEXT_LENGTH);
   const weights = candidates.map((code) => {
     const eldScore = eld.get(ELD_EQUIVALENT_CODES[code] ?? code) ?? ELD_UNCOVERED_LANGUAGE_SCORE;
     return (
       ((fastText.get(code) ?? 0) + FASTTEXT_PROBABILITY_FLOOR) *
       Math.exp(ELD_WEIGHT * eldScore + CLD3_WEIGHT * (cld3.get(code) ?? 0)) *
-      (preferredCodes.has(code) ? PREFERRED_LANGUAGE_ODDS : 1)
+      Math.exp(priorWeight * (PRIOR_LOG_ODDS[code] ?? 0)) *
+      (preferredCodes.has(code) ? preferredOdds : 1)
     );
   });
   const maxWeight = Math.max(...weights);

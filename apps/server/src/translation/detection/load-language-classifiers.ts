@@ -49,15 +49,21 @@ export async function loadLanguageClassifiers(): Promise<LanguageClassifiers> {
   const fastTextModel = await (await getLIDModel()).load();
   const cld3Model = (await loadModule({ timeout: 60_000 })).create(0, CLD3_MAX_BYTE_COUNT);
   const eldLabels = Object.values<string>(eld.info().Languages);
+
+  function predictLabels(text: string): [probability: number, label: string][] {
+    const vector = fastTextModel.predict(text, FASTTEXT_PREDICTION_COUNT, FASTTEXT_MIN_PROBABILITY);
+    const predictions = Array.from({ length: vector.size() }, (_, index) => vector.get(index));
+    // The vector is in WebAssembly memory, which is not garbage-collected.
+    vector.delete();
+    return predictions;
+  }
+
   return {
     fastText(text) {
-      const predictions = fastTextModel.predict(text, FASTTEXT_PREDICTION_COUNT, FASTTEXT_MIN_PROBABILITY);
-      const entries = Array.from({ length: predictions.size() }, (_, index): [string, number] => {
-        const [probability, label] = predictions.get(index);
-        return [label.replace('__label__', ''), probability];
-      });
-      // The vector is in WebAssembly memory, which is not garbage-collected.
-      predictions.delete();
+      // The model is case-sensitive and knows some words only in one case, so both forms are averaged.
+      const entries = [text, text.replace(/\p{L}/u, (letter) => letter.toUpperCase())]
+        .flatMap(predictLabels)
+        .map(([probability, label]): [string, number] => [label.replace('__label__', ''), probability / 2]);
       // Serbian is listed in Cyrillic only; in Latin script the nearest listed language is Croatian.
       return sumScoresByCode(entries, /\p{sc=Cyrl}/u.test(text) ? {} : { sr: 'hr' });
     },

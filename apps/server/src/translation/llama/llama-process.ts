@@ -1,0 +1,25 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Engine } from '../../engines/engine.ts';
+import { InferenceProcess } from '../../inference/inference-process.ts';
+import { MAX_PENDING_SEGMENT_COUNT } from '../translation-engine.ts';
+import type { LlamaWorker, LlamaWorkerOptions } from './llama-worker.ts';
+
+export type LlamaProcess = LlamaWorker & Engine;
+
+export async function startLlamaProcess(options: Omit<LlamaWorkerOptions, 'cacheDirectory'>): Promise<LlamaProcess> {
+  const cacheDirectory = await mkdtemp(join(tmpdir(), 'translator-scanner-instructions-'));
+  const inferenceProcess = new InferenceProcess<LlamaWorker>({
+    moduleUrl: new URL('./llama-worker.ts', import.meta.url),
+    workerOptions: { ...options, cacheDirectory } satisfies LlamaWorkerOptions,
+    maxPendingTaskCount: MAX_PENDING_SEGMENT_COUNT,
+  });
+  return {
+    generateText: (request, signal) => inferenceProcess.callMethod('generateText', request, signal),
+    async close() {
+      await inferenceProcess.close();
+      await rm(cacheDirectory, { recursive: true, force: true });
+    },
+  };
+}
