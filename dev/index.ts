@@ -8,4 +8,5 @@ import zxingReaderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 prepareZXingModule({ overrides: { locateFile: () => zxingReaderUrl } });
 
 // Skia reads the CanvasKit global when it is first imported, so the app is imported afterwards.
-void LoadSkiaWeb({ locateFile: () => canvasKitUrl }).then(() => import('./browser/start-app'));
+// eslint-disable-next-line @typescript-eslint/no-require-imports -- import() would split the bundle, and the chunk fails to load
+void LoadSkiaWeb({ locateFile: () => canvasKitUrl }).then(() => require('./browser/start-app'));
