@@ -1,0 +1,67 @@
+import type { Point, TextLine } from '@translator-scanner/contracts';
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A rectangle in image pixels, turned clockwise about its center by `angle` radians. */
+export interface OverlayBox extends Size {
+  left: number;
+  top: number;
+  angle: number;
+}
+
+/** An interval on each axis of a rotated coordinate frame. */
+export interface Bounds {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+}
+
+function rotatePoint([x, y]: Point, angle: number): Point {
+  return [x * Math.cos(angle) - y * Math.sin(angle), x * Math.sin(angle) + y * Math.cos(angle)];
+}
+
+/** Returns the bounds of `points` in the frame whose x axis points along `angle`. */
+export function getBounds(points: readonly Point[], angle = 0): Bounds {
+  return points
+    .map((point) => rotatePoint(point, -angle))
+    .reduce(
+      ({ left, top, right, bottom }, [x, y]) => ({
+        left: Math.min(left, x),
+        top: Math.min(top, y),
+        right: Math.max(right, x),
+        bottom: Math.max(bottom, y),
+      }),
+      { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity },
+    );
+}
+
+export function getLineBounds(lines: readonly TextLine[], angle = 0): Bounds {
+  return getBounds(
+    lines.flatMap(({ cornerPoints }) => cornerPoints),
+    angle,
+  );
+}
+
+/** The mean reading direction of `lines` in radians, weighted by their lengths. */
+export function getReadingAngle(lines: readonly TextLine[]): number {
+  const sumExtents = (axis: 0 | 1): number =>
+    lines.reduce((sum, { cornerPoints: [start, end] }) => sum + end[axis] - start[axis], 0);
+  return Math.atan2(sumExtents(1), sumExtents(0));
+}
+
+/** `bounds` is in the frame whose x axis points along `angle`. */
+export function createOverlayBox({ left, top, right, bottom }: Bounds, angle: number): OverlayBox {
+  const [centerX, centerY] = rotatePoint([(left + right) / 2, (top + bottom) / 2], angle);
+  const [width, height] = [right - left, bottom - top];
+  return { left: centerX - width / 2, top: centerY - height / 2, width, height, angle };
+}
+
+/** Returns the box around `lines` in their reading direction. */
+export function getEnclosingBox(lines: readonly TextLine[]): OverlayBox {
+  const angle = getReadingAngle(lines);
+  return createOverlayBox(getLineBounds(lines, angle), angle);
+}

@@ -1,0 +1,33 @@
+import type { TextBlock, TextLine } from '@translator-scanner/contracts';
+
+const PRICE_PATTERN =
+  /^(?:[^\p{Nd}\s]{0,3} ?\p{Nd}[\p{Nd}\p{P} ]*[^\p{Nd}\s]{0,4}|[〇一二三四五六七八九十百千万]+[円元])$/u;
+
+interface MenuRow {
+  /** The text without the price. */
+  label: string;
+  labelLines: TextLine[];
+  /** Empty for a block that does not end in separately printed prices. */
+  price: string;
+  priceLines: TextLine[];
+}
+
+export function splitMenuRow({ text, lines }: Pick<TextBlock, 'text' | 'lines'>): MenuRow {
+  const labelLineCount = lines.findLastIndex((line) => !PRICE_PATTERN.test(line.text)) + 1;
+  const priceLines = lines.slice(labelLineCount);
+  const price = priceLines.map((line) => line.text).join(' ');
+  if (labelLineCount === 0 || price === '' || !text.endsWith(price))
+    return { label: text, labelLines: lines, price: '', priceLines: [] };
+  return { label: text.slice(0, -price.length).trim(), labelLines: lines.slice(0, labelLineCount), price, priceLines };
+}
+
+/** Removes `price` from the end of `translation`, also where its separators or its currency sign have moved. */
+export function removePrice(translation: string, price: string): string {
+  if (price === '') return translation;
+  if (translation.endsWith(price)) return translation.slice(0, -price.length).trim() || translation;
+  const digits = price.match(/\p{Nd}/gu);
+  if (!digits) return translation;
+  const separator = String.raw`[\s.,:'–\-\p{Sc}]*`;
+  const pattern = new RegExp(String.raw`${separator}(?<!\p{Nd})${digits.join(separator)}${separator}$`, 'u');
+  return translation.replace(pattern, '') || translation;
+}
