@@ -10,9 +10,16 @@ test.each([
   ['One here. Two there! Three?', ['One here.', 'Two there!', 'Three?']],
   ['Dr. Lee paid 3.50 today. He left.', ['Dr. Lee paid 3.50 today.', 'He left.']],
   ['1. Wash\n2. Dry', ['1. Wash', '2. Dry']],
+  ['good morning. where is it? approx. two km', ['good morning.', 'where is it?', 'approx. two km']],
   ['你好。再见！', ['你好。', '再见！']],
 ])('splits %j into sentences', (text, expected) => {
   expect(splitSentences(text)).toEqual(expected);
+});
+
+test('never splits a URL, or a Thai vowel from its consonant', () => {
+  const url = `https://example.com/${'a'.repeat(300)}`;
+  expect(splitSentences(`请看${url}谢谢`)).toEqual(['请看', url, '谢谢']);
+  expect(splitTextIntoChunks('ฉันไปโรงแรม', { maxLength: 6 }).map(({ text }) => text)).toEqual(['ฉันไป', 'โรงแรม']);
 });
 
 test('chunks respect maxLength and concatenate to the input', () => {

@@ -17,7 +17,7 @@ export interface LlamaWorker {
   generateText(
     request: SegmentRequest & { prompt: Prompt; maxTokenCount: number },
     signal: AbortSignal,
-  ): Promise<SegmentResult>;
+  ): Promise<SegmentResult & { tokenCount: number }>;
 }
 
 const BATCH_SIZE = 128;
@@ -79,7 +79,11 @@ export async function createWorker({
         signal,
       });
       const text = decodeTokens(outputTokens);
-      return { text: stopText ? text.split(stopText)[0]! : text, isTruncated: !isComplete(outputTokens) };
+      return {
+        text: stopText ? text.split(stopText)[0]! : text,
+        isTruncated: !isComplete(outputTokens),
+        tokenCount: outputTokens.length,
+      };
     },
   };
 }

@@ -35,7 +35,7 @@ const NUMBER_FORMS = [
   String.raw`(?<hours>\d{1,2})(?:[:：]| ?[h时時点點시] ?)(?<minutes>[0-5]\d)(?!\d)`,
   // Each field of a date such as 31.12.2024.
   String.raw`\d+(?=\.\d{1,2}\.\d)|(?<=\d\.)\d{1,2}(?=\.\d)`,
-  String.raw`(?<han>(?:\d[\d,]*(?:\.\d+)? ?${HAN_UNIT}+)+\d*|[${HAN_DIGITS}〇两兩十百千](?:[${HAN_DIGITS}〇两兩]|${HAN_UNIT})*)`,
+  String.raw`(?<han>(?:\d[\d,]*(?:\.\d+)? ?${HAN_UNIT}+(?: (?=\d+[백천만]))?)+\d*|[${HAN_DIGITS}〇两兩十百千](?:[${HAN_DIGITS}〇两兩]|${HAN_UNIT})*)`,
   // Digit groups of three, or of two in the Indian system.
   String.raw`[1-9]\d{0,2}(?:(?:,\d\d)+,\d{3}|(?<separator>[.,'’ ])\d{3}(?:\k<separator>\d{3})*)(?!\d)(?:[.,]\d+)?`,
   String.raw`\d+(?:[.,]\d+)?|(?<![^\s(])\.\d+`,

@@ -3,6 +3,7 @@ import { extractNumbers, type NumberToken } from './extract-numbers.ts';
 import { loadNumberVocabulary, type NumberVocabulary } from './number-vocabulary.ts';
 
 const MIN_STEM_LENGTH = 2;
+const VOWEL = '[aăeèiouаеёиоуья]';
 
 function isEqualValue(left: number, right: number): boolean {
   return Math.abs(left - right) <= 8 * Number.EPSILON * Math.max(left, right, 24);
@@ -17,7 +18,9 @@ function listClockTimes({ value, dayPeriod }: NumberToken): number[] {
 
 function isSameNumber(left: NumberToken, right: NumberToken): boolean {
   if (left.currencySymbol && right.currencySymbol && left.currencySymbol !== right.currencySymbol) return false;
-  if (left.dayPeriod || right.dayPeriod) {
+  // "20 heures" alone may be a duration, which a plain 8 must not match.
+  const dayPeriods = [left.dayPeriod, right.dayPeriod];
+  if (dayPeriods.every(Boolean) || dayPeriods.includes('am') || dayPeriods.includes('pm')) {
     return listClockTimes(left).some((time) => listClockTimes(right).some((other) => isEqualValue(time, other)));
   }
   // A double cannot tell two long serial numbers apart.
@@ -27,7 +30,7 @@ function isSameNumber(left: NumberToken, right: NumberToken): boolean {
   return !(left.multiplier && right.multiplier) && (left.value === right.value || left.digits === right.digits);
 }
 
-/** Matches the word for `token` in any inflection: the stem, followed by a short ending. */
+/** Matches the word for `token` or an inflection of it: the stem, a vowel and at most one more letter. */
 function isSpelledOut(token: NumberToken, translation: string, vocabulary: NumberVocabulary): boolean {
   const normalizeWords = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{M}\d]+/gu, ' ');
   const normalizedTranslation = normalizeWords(translation);
@@ -37,8 +40,8 @@ function isSpelledOut(token: NumberToken, translation: string, vocabulary: Numbe
     // extractNumbers has already read digits and Han numerals.
     if (/[\d\p{sc=Hani}]/u.test(word)) return false;
     if (/\p{sc=Thai}/u.test(word)) return normalizedTranslation.includes(word);
-    const stem = word.length > MIN_STEM_LENGTH ? word.replace(/[aeiouаеиоья]$/, '') : word;
-    return new RegExp(`(?:^| )${stem}\\S{0,2}(?: |$)`, 'u').test(normalizedTranslation);
+    const stem = word.length > MIN_STEM_LENGTH ? word.replace(new RegExp(`${VOWEL}$`), '') : word;
+    return new RegExp(`(?:^| )(?:${word}|${stem}${VOWEL}\\S?)(?: |$)`, 'u').test(normalizedTranslation);
   });
 }
 
