@@ -1,10 +1,11 @@
 import type { Generated } from 'kysely';
+import type { BarcodeFormat, GeneratedFormat } from '../../domain/barcodes/barcode-format';
 
 export interface BarcodeTables {
   scanEvents: {
     id: Generated<string>;
     code: string;
-    format: string;
+    format: BarcodeFormat;
     priceItemId: string | null;
     searchText: string;
     createdAt: Generated<string>;
@@ -13,7 +14,7 @@ export interface BarcodeTables {
     id: Generated<string>;
     label: string;
     content: string;
-    format: 'code128' | 'code39' | 'ean13' | 'ean8' | 'upca' | 'qr';
+    format: GeneratedFormat;
     pngPath: string;
     createdAt: Generated<string>;
   };
