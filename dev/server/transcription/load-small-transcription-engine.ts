@@ -9,5 +9,8 @@ const WHISPER_SMALL_LANGUAGES =
 
 export async function loadSmallTranscriptionEngine(context: EngineContext): Promise<TranscriptionEngine> {
   const models = await prepareWhisperModels(context, 'whisper-small', WHISPER_SMALL_LANGUAGES);
-  return loadTranscriptionEngine(context, { models });
+  const engine = await loadTranscriptionEngine(context, { models });
+  // Both manifest entries are one model, and the app's banner shows this name.
+  context.updateStatus({ model: 'whisper-small' });
+  return engine;
 }

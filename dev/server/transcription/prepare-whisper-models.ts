@@ -6,7 +6,7 @@ import { WHISPER_CHECKPOINTS } from './whisper-checkpoints.ts';
 
 /**
  * Downloads and converts a checkpoint. Whisper's encoder time depends on its window and not on the clip, so the first
- * model has a 10 s window. The standard 30 s window, which repeats less often, is the retry model.
+ * model has a 10 s window. The standard 30 s window, which repeats less often, is the retry model and takes longer audio.
  */
 export async function prepareWhisperModels(
   context: EngineContext,
@@ -28,6 +28,8 @@ export async function prepareWhisperModels(
       languages,
       languageCodes: { ...WHISPER_LANGUAGE_CODES, yue: 'zh' },
       maxChunkSeconds: windowSeconds,
+      // Cutting continuous speech every 10 s loses words.
+      skipsLongerAudio: windowSeconds < 30,
       // With `logprobThold` 0, the no-speech probability alone rejects noise, which matters without Silero.
       whisperOptions: { logprobThold: 0, temperatureInc: 0 },
     };

@@ -11,7 +11,7 @@ import { buildRoutingTable, speechManifestSchema, type SpeechManifest, type Spee
 import type { ModelTranscript } from './speech-model-session.ts';
 import type { SpeechWorker, SpeechWorkerOptions } from './speech-worker.ts';
 import { transcribeWithRetry } from './transcribe-with-retry.ts';
-import type { TranscriptionEngine, TranscriptionRequest } from './transcription-engine.ts';
+import { SAMPLE_RATE, type TranscriptionEngine, type TranscriptionRequest } from './transcription-engine.ts';
 
 const MAX_PENDING_TASK_COUNT = 16;
 const SCRIPTS_WITHOUT_SPACES = new Set<string | undefined>(['Hans', 'Hant', 'Jpan']);
@@ -73,10 +73,15 @@ export async function loadTranscriptionEngine(
     async transcribeAudio({ samples: clipSamples, language }, signal, languageDetector) {
       const models = routingTable.get(language);
       if (!models?.[0]) throw new ApiError('unsupported_language', `No speech model supports language "${language}"`);
+      const { maxChunkSeconds } = models.find((model) => !model.skipsLongerAudio) ?? models[0];
       const texts: string[] = [];
-      for (const samples of splitAudioAtPauses(clipSamples, models[0].maxChunkSeconds)) {
-        if (isSteadySound(samples) || !(await speechProcess.callMethod('containsSpeech', samples, signal))) continue;
-        const attempts = models.map((model) => () => runModel(model, { samples, language }, signal));
+      for (const chunk of splitAudioAtPauses(clipSamples, maxChunkSeconds)) {
+        const speechRange = !isSteadySound(chunk) && (await speechProcess.callMethod('findSpeechRange', chunk, signal));
+        if (!speechRange) continue;
+        const samples = chunk.slice(...speechRange);
+        const attempts = models
+          .filter((model) => !model.skipsLongerAudio || samples.length <= model.maxChunkSeconds * SAMPLE_RATE)
+          .map((model) => () => runModel(model, { samples, language }, signal));
         texts.push(await transcribeWithRetry(attempts, { language, languageDetector }));
       }
       signal.throwIfAborted();

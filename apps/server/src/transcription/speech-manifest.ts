@@ -11,6 +11,8 @@ const speechModelSchema = z.strictObject({
   languageCodes: z.record(z.string(), z.string()).optional(),
   /** Longer clips are split at pauses. */
   maxChunkSeconds: z.number().int().min(5).default(30),
+  /** When true, audio longer than `maxChunkSeconds` goes to the next model instead of being split. */
+  skipsLongerAudio: z.boolean().optional(),
   /** Other model families reject these options. */
   whisperOptions: z.strictObject({ temperatureInc: z.number(), logprobThold: z.number() }).partial().optional(),
 });

@@ -2,7 +2,7 @@ import { OutputRepetition, OutputTruncated, TranscribeModel } from 'transcribe-c
 import type { SpeechModel } from './speech-manifest.ts';
 import { SAMPLE_RATE, type TranscriptionRequest } from './transcription-engine.ts';
 
-/** Without timestamps, Whisper tends to stop before the last sentence of a chunk longer than this. */
+/** In longer audio Whisper may stop early, and needs timestamps to resume from that point. */
 const MAX_SAMPLE_COUNT_WITHOUT_TIMESTAMPS = 10 * SAMPLE_RATE;
 
 export interface ModelTranscript {

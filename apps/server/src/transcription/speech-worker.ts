@@ -3,7 +3,7 @@ import type { SpeechModel } from './speech-manifest.ts';
 import { SpeechModelCache } from './speech-model-cache.ts';
 import { openSpeechModelSession, type ModelTranscript } from './speech-model-session.ts';
 import type { TranscriptionRequest } from './transcription-engine.ts';
-import { loadVoiceActivityDetector } from './voice-activity-detector.ts';
+import { loadVoiceActivityDetector, type VoiceActivityDetector } from './voice-activity-detector.ts';
 
 export interface SpeechWorkerOptions {
   /** By model name. */
@@ -14,7 +14,7 @@ export interface SpeechWorkerOptions {
 
 export interface SpeechWorker {
   loadModel(model: SpeechModel): Promise<void>;
-  containsSpeech(samples: Float32Array): Promise<boolean>;
+  findSpeechRange: VoiceActivityDetector;
   transcribeChunk(
     input: { model: SpeechModel; request: TranscriptionRequest },
     signal: AbortSignal,
@@ -32,10 +32,11 @@ export async function createWorker({
   const modelCache = new SpeechModelCache((model) =>
     openSpeechModelSession(model, modelPaths[model.name]!, threadCount),
   );
-  const containsSpeech = voiceActivityModelPath ? await loadVoiceActivityDetector(voiceActivityModelPath) : undefined;
+  const findSpeechRange = voiceActivityModelPath ? await loadVoiceActivityDetector(voiceActivityModelPath) : undefined;
   return {
     loadModel: (model) => queue.add(() => modelCache.runWithSession(model, () => Promise.resolve())),
-    containsSpeech: async (samples) => !containsSpeech || queue.add(() => containsSpeech(samples)),
+    findSpeechRange: async (samples) =>
+      findSpeechRange ? queue.add(() => findSpeechRange(samples)) : [0, samples.length],
     transcribeChunk: ({ model, request }, signal) =>
       queue.add(() => modelCache.runWithSession(model, (session) => session.transcribeChunk(request, signal))),
   };

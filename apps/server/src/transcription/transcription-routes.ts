@@ -31,6 +31,7 @@ export const transcriptionRoutes: FastifyPluginAsyncZod<TranscriptionRouteOption
   { engine, transcriptQueue },
 ) => {
   const audioDecoder = new AudioDecoder();
+  server.addHook('onListen', async () => void audioDecoder.startPool());
   server.addHook('onClose', () => audioDecoder.close());
   await registerUploadParser(server);
 

@@ -8,20 +8,25 @@ const MAX_QUEUED_FILE_COUNT = 32;
 export class AudioDecoder {
   #pool: Tinypool | undefined;
 
-  /** Returns 16 kHz mono samples. @throws ApiError unless `file` is a valid WAV file within the limits. */
-  async decodeFile(file: Buffer): Promise<Float32Array> {
-    const validatedFile = validateWav(file);
-    this.#pool ??= new Tinypool({
+  /** Starts the thread unless it is running, so that the first upload does not wait for it. */
+  startPool(): Tinypool {
+    return (this.#pool ??= new Tinypool({
       filename: new URL('./decode-wav.ts', import.meta.url).href,
       name: 'decodeWav',
       minThreads: 1,
       maxThreads: 1,
       execArgv: [],
-    });
-    if (this.#pool.queueSize >= MAX_QUEUED_FILE_COUNT) {
+    }));
+  }
+
+  /** Returns 16 kHz mono samples. @throws ApiError unless `file` is a valid WAV file within the limits. */
+  async decodeFile(file: Buffer): Promise<Float32Array> {
+    const validatedFile = validateWav(file);
+    const pool = this.startPool();
+    if (pool.queueSize >= MAX_QUEUED_FILE_COUNT) {
       throw new ApiError('server_busy', `The audio decoding queue is full (${MAX_QUEUED_FILE_COUNT} files)`);
     }
-    return (await this.#pool.run(validatedFile)) as Float32Array;
+    return (await pool.run(validatedFile, { transferList: [validatedFile.buffer] })) as Float32Array;
   }
 
   async close(): Promise<void> {

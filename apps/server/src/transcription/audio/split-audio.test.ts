@@ -6,10 +6,10 @@ import { splitAudioAtPauses } from './split-audio.ts';
 
 test('cuts in the longest pause of the window', () => {
   const samples = createWhiteNoise(0.3, 12)
-    .fill(0, 6 * SAMPLE_RATE, 6.4 * SAMPLE_RATE)
+    .fill(0, 7 * SAMPLE_RATE, 7.4 * SAMPLE_RATE)
     .fill(0, 9 * SAMPLE_RATE, 9.1 * SAMPLE_RATE);
   const durations = splitAudioAtPauses(samples, 10).map((chunk) => chunk.length / SAMPLE_RATE);
-  expect(durations).toEqual([expect.closeTo(6.2, 1), expect.closeTo(5.8, 1)]);
+  expect(durations).toEqual([expect.closeTo(7.2, 1), expect.closeTo(4.8, 1)]);
 });
 
 test('keeps every sample in order, in chunks within the limit', async () => {

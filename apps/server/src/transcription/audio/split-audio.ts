@@ -3,11 +3,12 @@ import { computeFrameLevels, FRAME_SAMPLE_COUNT } from './audio-levels.ts';
 
 const PAUSE_RADIUS_FRAMES = 5;
 
-/** Returns the sample index of the quietest half second in the last two thirds of `samples`. */
+/** Returns the sample index of the quietest half second in the last third of `samples`. */
 function findPauseIndex(samples: Float32Array): number {
   const levels = computeFrameLevels(samples);
+  const firstFrameIndex = Math.floor((levels.length * 2) / 3);
   let pause = { frameIndex: 0, level: Infinity };
-  for (let frameIndex = Math.ceil(levels.length / 3); frameIndex < levels.length - PAUSE_RADIUS_FRAMES; frameIndex++) {
+  for (let frameIndex = firstFrameIndex; frameIndex < levels.length - PAUSE_RADIUS_FRAMES; frameIndex++) {
     // Triangular weights prefer a long pause, and center the cut in a short one.
     let level = 0;
     for (let offset = -PAUSE_RADIUS_FRAMES; offset <= PAUSE_RADIUS_FRAMES; offset++) {

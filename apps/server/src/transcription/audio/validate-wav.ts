@@ -67,9 +67,9 @@ function readAudioFormat(formatChunk: Buffer): { sampleRate: number; frameBytes:
 
 /**
  * Checks the format and duration from the header alone, which bounds the decoder's time and memory.
- * Returns the file without its metadata chunks.
+ * Returns a transferable copy of the file without its metadata chunks.
  */
-export function validateWav(file: Buffer): Buffer {
+export function validateWav(file: Buffer): Uint8Array<ArrayBuffer> {
   const riffHeader = file.subarray(0, RIFF_HEADER_BYTES);
   if (file.length === 0) throw new ApiError('invalid_audio', 'The audio file is empty');
   if (!/^RIFF.{4}WAVE$/s.test(riffHeader.toString('latin1'))) {
@@ -85,5 +85,9 @@ export function validateWav(file: Buffer): Buffer {
       `The audio is ${durationSeconds.toFixed(1)} s long; the limit is ${MAX_CLIP_DURATION_MS / 1000} s`,
     );
   }
-  return Buffer.concat([riffHeader, formatChunk, dataChunk]);
+  const header = Buffer.concat([riffHeader, formatChunk]);
+  const output = new Uint8Array(header.length + dataChunk.length);
+  output.set(header);
+  output.set(dataChunk, header.length);
+  return output;
 }
