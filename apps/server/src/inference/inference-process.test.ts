@@ -1,4 +1,4 @@
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { afterEach, expect, onTestFinished, test, vi } from 'vitest';
 import { SCRIPTED_WORKER_URL } from '../../../../dev/server/testing/scripted-worker.ts';
 import { isProcessRunning } from '../../../../dev/server/testing/server-process.ts';
 import { InferenceProcess } from './inference-process.ts';
@@ -8,6 +8,8 @@ function createProcess(options = {}) {
   onTestFinished(() => inferenceProcess.close());
   return inferenceProcess;
 }
+
+afterEach(() => void vi.useRealTimers());
 
 test('runs methods in one child process and clones typed arrays', async () => {
   const worker = createProcess();
@@ -87,16 +89,32 @@ test('an abort during process startup reaches the task', async () => {
   await expect(pendingCall).rejects.toMatchObject({ name: 'AbortError' });
 });
 
-test('replaces a process that ignores an abort, and completes its other tasks', async () => {
-  const worker = createProcess({ abortTimeoutMs: 50 });
+test('replaces an unresponsive process after an abort, and completes its other tasks', async () => {
+  const worker = createProcess();
   const processId = await worker.callMethod('getProcessId');
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   process.kill(processId, 'SIGSTOP');
-  const results = await Promise.allSettled([
-    worker.callMethod('getProcessId', undefined, AbortSignal.timeout(1)),
+  const abortController = new AbortController();
+  const results = Promise.allSettled([
+    worker.callMethod('getProcessId', undefined, abortController.signal),
     worker.callMethod('echoInput', 'waiting'),
   ]);
-  expect(results).toMatchObject([{ reason: { name: 'TimeoutError' } }, { value: 'waiting' }]);
+  abortController.abort();
+  vi.advanceTimersByTime(120_000);
+  expect(await results).toMatchObject([{ reason: { name: 'AbortError' } }, { value: 'waiting' }]);
   expect(isProcessRunning(processId)).toBe(false);
+});
+
+test('keeps a process that completes other tasks while an aborted task waits', async () => {
+  const worker = createProcess();
+  vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
+  const abortController = new AbortController();
+  worker.callMethod('waitForBarrier', 2, abortController.signal).catch(() => undefined);
+  abortController.abort();
+  vi.advanceTimersByTime(100_000);
+  const processId = await worker.callMethod('getProcessId');
+  vi.advanceTimersByTime(100_000);
+  expect(await worker.callMethod('getProcessId')).toBe(processId);
 });
 
 test.each(['SIGINT', 'SIGTERM'])('the child ignores %s', async (signalName) => {

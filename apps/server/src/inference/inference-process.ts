@@ -3,7 +3,8 @@ import { Tinypool } from 'tinypool';
 import { ApiError } from '../api-error.ts';
 import type { InferenceResult, InferenceTask, WorkerMethods } from './inference-task.ts';
 
-const DEFAULT_ABORT_TIMEOUT_MS = 120_000;
+/** A process that holds an aborted task and replies to no task for this long is unresponsive, and is replaced. */
+const ABORT_TIMEOUT_MS = 120_000;
 
 interface InferenceProcessOptions {
   /** A module that exports `createWorker(workerOptions)`. It is called once in each child process. */
@@ -11,8 +12,6 @@ interface InferenceProcessOptions {
   workerOptions?: unknown;
   /** Calls beyond this count are rejected with `server_busy`. */
   maxPendingTaskCount: number;
-  /** A process that has not ended a task this long after its abort is unresponsive, and is replaced. */
-  abortTimeoutMs?: number;
   environment?: Record<string, string>;
 }
 
@@ -24,6 +23,7 @@ interface InferenceProcessOptions {
 export class InferenceProcess<Worker extends WorkerMethods<Worker>> {
   readonly #options: InferenceProcessOptions;
   readonly #retryQueue = new PQueue({ concurrency: 1 });
+  readonly #abortTimers = new Map<number, NodeJS.Timeout>();
   #pool: Tinypool | undefined;
   #isClosed = false;
   #nextTaskId = 0;
@@ -68,12 +68,12 @@ export class InferenceProcess<Worker extends WorkerMethods<Worker>> {
     signal?.throwIfAborted();
     if (this.#isClosed) return undefined;
     const pool = (this.#pool ??= this.#createPool());
-    let abortTimer: NodeJS.Timeout | undefined;
     // Tinypool's own `signal` option would kill the process, with its loaded model and its other tasks.
     const abortTask = (): void => {
       if (pool !== this.#pool) return;
       pool.run(task.taskId, { name: 'abortTask' }).catch(() => undefined);
-      abortTimer = setTimeout(() => this.#destroyPool(pool), this.#options.abortTimeoutMs ?? DEFAULT_ABORT_TIMEOUT_MS);
+      const abortTimer = setTimeout(() => this.#destroyPool(pool), ABORT_TIMEOUT_MS);
+      this.#abortTimers.set(task.taskId, abortTimer);
     };
     signal?.addEventListener('abort', abortTask);
     try {
@@ -82,7 +82,9 @@ export class InferenceProcess<Worker extends WorkerMethods<Worker>> {
       void this.#destroyPool(pool);
       return undefined;
     } finally {
-      clearTimeout(abortTimer);
+      clearTimeout(this.#abortTimers.get(task.taskId));
+      this.#abortTimers.delete(task.taskId);
+      for (const abortTimer of this.#abortTimers.values()) abortTimer.refresh();
       signal?.removeEventListener('abort', abortTask);
     }
   }
