@@ -16,6 +16,8 @@ export function createLanguageDetector(): LanguageDetector {
   const inferenceProcess = new InferenceProcess<DetectionWorker>({
     moduleUrl: new URL('./detection/detection-worker.ts', import.meta.url),
     maxPendingTaskCount: MAX_PENDING_DETECTION_COUNT,
+    // Parsing the n-gram table otherwise grows V8's young generation by over 100 MiB permanently.
+    environment: { NODE_OPTIONS: `${process.env.NODE_OPTIONS ?? ''} --max-semi-space-size=4` },
   });
   const detector: LanguageDetector = {
     async detectLanguage(text, preferredLanguages = []) {

@@ -24,6 +24,12 @@ test.each([
   expect(isInLanguageScript(text, language)).toBe(expected);
 });
 
+test('keeps a Latin name from the source inside Cyrillic Serbian', () => {
+  expect(convertToLanguageScript('Продавница Boots je отворена', 'sr', 'The Boots shop is open')).toBe(
+    'Продавница Boots је отворена',
+  );
+});
+
 test('accepts the native name of every language', () => {
   expect(LANGUAGES.filter(({ code, nativeName }) => !isInLanguageScript(nativeName, code))).toEqual([]);
 });

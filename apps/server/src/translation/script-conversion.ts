@@ -46,15 +46,21 @@ function transliterateSerbianLetter(letter: string): string {
   return letter === letter.toLowerCase() ? cyrillicLetter : cyrillicLetter.toUpperCase();
 }
 
+function transliterateSerbian(text: string, sourceText: string): string {
+  // Cyrillic text quotes a brand name from the source in Latin script, and "Боотс" would misspell it.
+  const names = isInLanguageScript(text, 'sr') ? (sourceText.match(/[A-Z][A-Za-z]+/g) ?? []) : [];
+  const isForeignToken = (token: string): boolean =>
+    FOREIGN_TOKEN_PATTERN.test(token) || names.some((name) => name === /\p{L}+/u.exec(token)?.[0]);
+  return text
+    .normalize('NFC')
+    .replace(/\S+/g, (token) =>
+      isForeignToken(token) ? token : token.replace(SERBIAN_LATIN_PATTERN, transliterateSerbianLetter),
+    );
+}
+
 /** Rewrites Chinese, Cantonese and Serbian `text` in the script of `language`. Other languages are unchanged. */
-export function convertToLanguageScript(text: string, language: string): string {
-  if (language === 'sr') {
-    return text
-      .normalize('NFC')
-      .replace(/\S+/g, (token) =>
-        FOREIGN_TOKEN_PATTERN.test(token) ? token : token.replace(SERBIAN_LATIN_PATTERN, transliterateSerbianLetter),
-      );
-  }
+export function convertToLanguageScript(text: string, language: string, sourceText = ''): string {
+  if (language === 'sr') return transliterateSerbian(text, sourceText);
   // Text that is already in the script is skipped: conversion would alter characters that both scripts use (里, 台).
   const script = findLanguage(language)?.script;
   if (script === 'Hant' && countExclusiveCharacters(text, 'Hans') > 0) {

@@ -35,9 +35,8 @@ async function generateCandidate(
   const result = await engine.translateSegment({ ...request, text: engineInput }, signal);
   const defect = findOutputDefect(result, request.text, engine.promptPhrases);
   if (defect) return defect;
-  const text = masked.restoreSpans(
-    convertToLanguageScript(result.text.trim().replace(/\s*\n\s*/g, ' '), request.target),
-  );
+  const outputLine = result.text.trim().replace(/\s*\n\s*/g, ' ');
+  const text = masked.restoreSpans(convertToLanguageScript(outputLine, request.target, request.text));
   if (text === undefined) return 'missing_marker';
 
   const missingNumbers = await findMissingNumbers(request.text, text, request);

@@ -94,9 +94,11 @@ export class BatchScheduler {
     await this.#instructionCache.restoreInstruction(sequence, job.instructionTokens);
   }
 
-  async #decodeStep(jobs: Job[]): Promise<void> {
-    const promptJobCount = jobs.filter((job) => getPendingTokens(job).length > 1).length;
-    const maxInputCount = Math.ceil(PROMPT_TOKENS_PER_STEP / promptJobCount);
+  async #decodeStep(selectedJobs: Job[]): Promise<void> {
+    // llama.cpp splits a batch into passes with equal token counts, so mixing prompts and output would add passes.
+    const promptJobs = selectedJobs.filter((job) => getPendingTokens(job).length > 1);
+    const jobs = promptJobs.length > 0 ? promptJobs : selectedJobs;
+    const maxInputCount = Math.ceil(PROMPT_TOKENS_PER_STEP / jobs.length);
     // Calls made in one tick share a batch. llama.cpp runs consecutive sequence ids in one pass only in ascending order.
     const orderedJobs = this.#sequences.flatMap((sequence) => jobs.filter((job) => job.sequence === sequence));
     await Promise.all(orderedJobs.map((job) => advanceJob(job, maxInputCount)));

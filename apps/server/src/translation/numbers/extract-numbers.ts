@@ -32,7 +32,7 @@ const HAN_UNITS: Record<string, number> = {
 const HAN_UNIT = `[${Object.keys(HAN_UNITS).join('')}]`;
 
 const NUMBER_FORMS = [
-  String.raw`(?<hours>\d{1,2})(?:[:：]| ?[h时時点點시] ?)(?<minutes>[0-5]\d)(?!\d)`,
+  String.raw`(?<hours>\d{1,2})(?:[:：]| ?[h时時点點시] ?)(?<minutes>[0-5]\d|半)(?!\d)`,
   // Each field of a date such as 31.12.2024.
   String.raw`\d+(?=\.\d{1,2}\.\d)|(?<=\d\.)\d{1,2}(?=\.\d)`,
   String.raw`(?<han>(?:\d[\d,]*(?:\.\d+)? ?${HAN_UNIT}+(?: (?=\d+[백천만]))?)+\d*|[${HAN_DIGITS}〇两兩十百千](?:[${HAN_DIGITS}〇两兩]|${HAN_UNIT})*)`,
@@ -102,7 +102,9 @@ export function extractNumbers(text: string, { decimalSeparator, scaleWords }: N
       index: match.index,
       text: text.slice(match.index, endIndex),
       digits: /\d/.test(number) ? number : '',
-      value: han ? parseHanNumber(han) : parseDecimalNumber(hours ? `${hours}.${minutes}` : number, decimalSeparator),
+      value: han
+        ? parseHanNumber(han)
+        : parseDecimalNumber(hours ? `${hours}.${minutes?.replace('半', '30')}` : number, decimalSeparator),
       multiplier: scaleWords.find(
         ([word]) => followingText.startsWith(word) && !/^\p{L}/u.test(followingText.slice(word.length)),
       )?.[1],

@@ -22,6 +22,8 @@ test.each([
   ['en', '10,000 yen', 'es', '10 mil yenes'],
   ['en', '2.5 million people', 'zh-Hans', '250万人'],
   ['en', '1.2 billion', 'es', '1200 millones'],
+  ['en', '£2.8bn', 'zh-Hans', '28亿英镑'],
+  ['en', '5.30pm', 'ja', '午後5時半'],
   ['en', '£5m', 'fr', '5 millions de livres'],
   ['en', '500,000', 'hi', '५,००,०००'],
   ['en', '500,000', 'hi', '5 लाख'],

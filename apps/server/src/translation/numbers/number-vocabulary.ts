@@ -9,6 +9,7 @@ export interface NumberVocabulary {
 type NumberSpeller = Record<'toCardinal' | 'toOrdinal', (value: number) => string>;
 
 const SPELLER_LOCALES: Record<string, string> = { ar: 'ar-SA', pt: 'pt-PT', sr: 'sr-Cyrl-RS' };
+const ENGLISH_SCALE_ABBREVIATIONS = { k: 1e3, m: 1e6, bn: 1e9 };
 const MAX_SPELLED_VALUE = 1e9;
 
 const vocabularies = new Map<string, Promise<NumberVocabulary>>();
@@ -19,7 +20,7 @@ function listScaleWords(locales: string[]): NumberVocabulary['scaleWords'] {
     compactDisplay: 'long',
     numberingSystem: 'latn',
   });
-  const multipliers = new Map<string, number>();
+  const multipliers = new Map(locales[0] === 'en' ? Object.entries(ENGLISH_SCALE_ABBREVIATIONS) : []);
   // The factors select each plural form.
   for (const value of [1e3, 1e5, 1e6, 1e7, 1e9, 1e12].flatMap((power) => [power, 1.5 * power, 2 * power, 5 * power])) {
     const [, digits, word] = /^([\d.,]+)\s*(\p{L}.*)$/u.exec(format.format(value)) ?? [];
