@@ -1,0 +1,117 @@
+import type { CornerPoints } from '@translator-scanner/contracts';
+import { clampPoint, isValidOutline, measureDistance, measureSignedDistance } from '../page-geometry';
+import type { RgbaImage } from '../rgba-image';
+import { findEdgePixels, type EdgePixel } from './edge-map';
+import { findLines, fitLine, getPosition, intersectLines, type Line } from './lines';
+import { forEachOutline, type Side } from './page-outlines';
+import { createSideLines, isImageBorder } from './page-sides';
+
+/** The long edge, in pixels, of the image that `detectPageCorners` expects. */
+export const DETECTION_LONG_EDGE = 256;
+
+const MIN_SCORE = 25;
+const MIN_AREA_FRACTION = 0.06;
+/** The score factor by the number of sides that lie outside the photo. */
+const BORDER_FACTORS = [1, 0.75, 0.6, 0, 0];
+/** An outline that is darker than its surroundings by more than this may be a figure on a page that fills the photo. */
+const MAX_DARKNESS = 8;
+const MIN_PRINT_CONTRAST = 20;
+const MAX_EXCLUDED_PRINT_PIXELS = 60;
+/** In pixels. Keeps a sliver of the desk out of the page. */
+const INSET = 0.4;
+
+function getBorderLines({ width, height }: RgbaImage): Line[] {
+  return [
+    { normalX: 0, normalY: 1, distance: 0, inliers: [] },
+    { normalX: -1, normalY: 0, distance: -width, inliers: [] },
+    { normalX: 0, normalY: -1, distance: -height, inliers: [] },
+    { normalX: 1, normalY: 0, distance: 0, inliers: [] },
+  ];
+}
+
+/** The corner at each index is the start of the line at that index. */
+function getCorners(lines: Line[]): CornerPoints {
+  return lines.map((line, index) => intersectLines(lines.at(index - 1)!, line)) as CornerPoints;
+}
+
+function measureArea([first, second, third, fourth]: CornerPoints): number {
+  return (
+    (measureDistance(first, third) *
+      (measureSignedDistance(first, third, fourth) - measureSignedDistance(first, third, second))) /
+    2
+  );
+}
+
+/** The level of the whitest surface, ignoring highlights. */
+function measurePeakWhiteness({ pixels }: RgbaImage): number {
+  const stride = 4 * 23;
+  const levels = Uint8Array.from({ length: Math.ceil(pixels.length / stride) }, (_, index) =>
+    Math.min(pixels[index * stride]!, pixels[index * stride + 1]!, pixels[index * stride + 2]!),
+  );
+  return Math.max(1, levels.sort()[Math.floor(0.97 * levels.length)]!);
+}
+
+/** Prefers long, unbroken edges around a white margin, so that a page wins over the laptop or the mat below it. */
+function scoreOutline(sides: Side[], peakWhiteness: number): number {
+  let [score, whiteness, borderCount] = [0, 0, 0];
+  for (const side of sides) {
+    score += side.score * (side.innerWhiteness < side.outerWhiteness - MAX_DARKNESS ? 0.5 : 1);
+    whiteness += Math.min(1, side.innerWhiteness / peakWhiteness) / 4;
+    if (isImageBorder(side.line)) borderCount++;
+  }
+  return score * BORDER_FACTORS[borderCount]! * (0.2 + 0.8 * whiteness * whiteness);
+}
+
+/** A wrong crop hides text, so a doubtful outline is accepted only when no print lies outside it. */
+function isPlausiblePage(sides: Side[], printPixels: EdgePixel[], { width, height }: RgbaImage): boolean {
+  const corners = getCorners(sides.map(({ line }) => line));
+  if (measureArea(corners) < MIN_AREA_FRACTION * width * height) return false;
+  const visibleSides = sides.filter(({ line }) => !isImageBorder(line));
+  const brighterSides = visibleSides.filter((side) => side.innerWhiteness > side.outerWhiteness + 3);
+  if (2 * brighterSides.length > visibleSides.length) return true;
+  if (sides.some(({ coverage }) => coverage < 0.75)) return false;
+  let excludedCount = 0;
+  return !printPixels.some(({ x, y }) => {
+    if (sides.some(({ line }) => x * line.normalX + y * line.normalY < line.distance - 4)) excludedCount++;
+    return excludedCount > MAX_EXCLUDED_PRINT_PIXELS;
+  });
+}
+
+/** Fits each side to the edge pixels between its corners, and orders the result from the top left. */
+function refineCorners(lines: Line[]): CornerPoints {
+  const corners = getCorners(lines);
+  const fittedLines = lines.map((line, index) => {
+    if (isImageBorder(line)) return line;
+    const start = getPosition(line, ...corners[index]!);
+    const end = getPosition(line, ...corners[(index + 1) % 4]!);
+    const fitted = fitLine(
+      line,
+      line.inliers.filter(({ x, y }) => getPosition(line, x, y) > start && getPosition(line, x, y) < end),
+    );
+    return { ...fitted, distance: fitted.distance + INSET };
+  });
+  const normalsY = lines.map(({ normalY }) => normalY);
+  const topIndex = normalsY.indexOf(Math.max(...normalsY));
+  return getCorners([...fittedLines.slice(topIndex), ...fittedLines.slice(0, topIndex)]);
+}
+
+/** Returns the corners of the page in `image`, clockwise from the top left, or undefined when it shows no outline. */
+export function detectPageCorners(image: RgbaImage): CornerPoints | undefined {
+  const edgePixels = findEdgePixels(image);
+  const printPixels = edgePixels.filter(({ contrast }) => contrast >= MIN_PRINT_CONTRAST);
+  const lines = [
+    ...findLines(edgePixels, image).flatMap((line) => createSideLines(line, image)),
+    ...getBorderLines(image).map((line) => createSideLines(line, image)[0]),
+  ];
+  const peakWhiteness = measurePeakWhiteness(image);
+  let best: { score: number; sides?: Side[] } = { score: MIN_SCORE };
+  forEachOutline(lines, image, (sides) => {
+    const score = scoreOutline(sides, peakWhiteness);
+    if (score > best.score && isPlausiblePage(sides, printPixels, image)) best = { score, sides };
+  });
+  if (!best.sides) return undefined;
+  const corners = refineCorners(best.sides.map(({ line }) => line)).map((corner) =>
+    clampPoint(corner, image),
+  ) as CornerPoints;
+  return isValidOutline(corners, 1) ? corners : undefined;
+}
