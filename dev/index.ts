@@ -3,7 +3,9 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { prepareZXingModule } from 'barcode-detector';
 import canvasKitUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import zxingReaderUrl from 'zxing-wasm/reader/zxing_reader.wasm';
+import { BrowserBarcodeDetector } from './browser/browser-barcode-detector';
 
+Object.assign(globalThis, { BarcodeDetector: BrowserBarcodeDetector });
 // Without `locateFile`, the barcode reader loads its WebAssembly from a CDN.
 prepareZXingModule({ overrides: { locateFile: () => zxingReaderUrl } });
 

@@ -4,8 +4,7 @@ import { preventAutoHideAsync } from 'expo-splash-screen';
 import { AppRoot } from './navigation/app-root';
 import type { AppDependencies } from './platform/app-dependencies';
 import { observeDeviceState } from './platform/network-state';
-
-const routeContext = require.context('./app', true, /\.tsx$/);
+import { routeContext } from './route-context';
 
 export function registerApp(dependencies: AppDependencies): void {
   void preventAutoHideAsync();

@@ -2,6 +2,7 @@ import {
   AUTO_DETECT,
   countCodePoints,
   joinTranslatedChunks,
+  MAX_DETECTION_TEXT_LENGTH,
   splitTextIntoChunks,
   truncateText,
   UNDETERMINED_LANGUAGE,
@@ -16,7 +17,6 @@ import type { TranslateOptions, TranslationService } from './translation-service
 const INITIAL_CHUNK_LENGTH = 200;
 const MIN_CHUNK_LENGTH = 40;
 const MAX_CHUNK_LENGTH = 2000;
-const DETECTION_TEXT_LENGTH = 500;
 /** A quarter of the request timeout, which leaves room for a server that slows down. */
 const TARGET_CHUNK_DURATION_MS = 5000;
 
@@ -27,6 +27,8 @@ export interface TranslationInput {
   source: string;
   target: string;
   preferredLanguages?: string[];
+  /** With `source` auto: a language that has already been detected. */
+  detected?: string;
 }
 
 export interface TranslationProgress {
@@ -47,7 +49,7 @@ export class ChunkedTranslation {
   readonly #translatedChunks: TextChunk[] = [];
   readonly #warnings = new Set<ResultWarning>();
   #remainingText: string;
-  #detected = UNDETERMINED_LANGUAGE;
+  #detected: string;
   #refusedChunkCount = 0;
   #chunkLength = INITIAL_CHUNK_LENGTH;
   /** Sentences up to this length stay whole. Only a timeout lowers it. */
@@ -58,6 +60,7 @@ export class ChunkedTranslation {
   constructor(service: TranslationService, input: TranslationInput) {
     this.#service = service;
     this.input = input;
+    this.#detected = input.detected ?? UNDETERMINED_LANGUAGE;
     this.#remainingText = input.text.trim();
     const isShortText = countCodePoints(this.#remainingText) <= INITIAL_CHUNK_LENGTH;
     this.#singleSentenceThreshold = isShortText ? Infinity : this.#remainingText.length - 1;
@@ -89,7 +92,10 @@ export class ChunkedTranslation {
     const { source, preferredLanguages } = this.input;
     if (source !== AUTO_DETECT) return {};
     if (this.#detected !== UNDETERMINED_LANGUAGE) return { detected: this.#detected };
-    return { preferredLanguages, detectionText: truncateText(this.#remainingText, DETECTION_TEXT_LENGTH) || undefined };
+    return {
+      preferredLanguages,
+      detectionText: truncateText(this.#remainingText, MAX_DETECTION_TEXT_LENGTH) || undefined,
+    };
   }
 
   async #translateChunk(chunk: TextChunk, signal?: AbortSignal): Promise<void> {

@@ -8,7 +8,6 @@ import {
 import type { HttpClient } from './http-client';
 
 export type TranslateOptions = Omit<TranslateRequest, 'text' | 'source' | 'target'> & {
-  detectionText?: string;
   signal?: AbortSignal;
 };
 

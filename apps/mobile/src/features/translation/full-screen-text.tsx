@@ -1,4 +1,4 @@
-import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
@@ -46,7 +46,7 @@ export function FullScreenText({
       onClose={onClose}
       headerActions={
         <>
-          <IconButton icon={FlipVertical2} label={t('translation.flip')} onPress={() => setIsFlipped(!isFlipped)} />
+          <IconButton icon={RotateCw} label={t('translation.flip')} onPress={() => setIsFlipped(!isFlipped)} />
           <SpeakButton text={text} language={language} />
         </>
       }

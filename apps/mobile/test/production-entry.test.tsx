@@ -1,0 +1,36 @@
+import { globSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, jest, test } from '@jest/globals';
+import { act, render, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { AppRegistry } from 'react-native';
+
+const ROUTES = globSync('**/[!_+]*.tsx', { cwd: join(__dirname, '../src/app') }).map(
+  (file) =>
+    `/${file
+      .replaceAll('\\', '/')
+      .replace(/\(\w+\)\/|\/?index\.tsx$|\.tsx$/g, '')
+      .replace(/\[\w+\]/g, 'unknown-id')}`,
+);
+
+test('the production entry starts and mounts every route', async () => {
+  const consoleError = jest.spyOn(console, 'error');
+  const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  jest.requireActual('../index');
+  const App = registerComponent.mock.calls.find(([name]) => name === 'main')[1]();
+
+  await render(<App />);
+  expect(await screen.findByRole('button', { name: 'Needs internet' }, { timeout: 120_000 })).toBeDisabled();
+
+  expect(ROUTES).toEqual(expect.arrayContaining(['/', '/camera', '/history']));
+  for (const route of ROUTES) {
+    await act(async () => router.navigate(route));
+    await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+    expect({
+      route,
+      hasFailed: screen.queryByText(/Something went wrong|Page not found/) !== null,
+      showsTranslateTab: screen.queryByLabelText('Text to translate') !== null,
+    }).toEqual({ route, hasFailed: false, showsTranslateTab: route === '/' });
+  }
+  expect(consoleError.mock.calls.filter(([message]) => !String(message).includes('act('))).toEqual([]);
+});
