@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../navigation/error-screens';
+export { ScanScreen as default } from '../../features/barcodes/scan-screen';

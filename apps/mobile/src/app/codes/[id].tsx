@@ -1,0 +1,1 @@
+export { CodeDetailScreen as default } from '../../features/barcodes/generator/code-detail-screen';

@@ -1,0 +1,1 @@
+export { MyCodesScreen as default } from '../../features/barcodes/generator/my-codes-screen';

@@ -1,0 +1,1 @@
+export { EditPriceItemScreen as default } from '../../features/prices/price-item-screens';

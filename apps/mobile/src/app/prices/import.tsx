@@ -1,0 +1,1 @@
+export { PriceImportScreen as default } from '../../features/price-import/price-import-screen';

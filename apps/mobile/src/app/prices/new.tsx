@@ -1,0 +1,1 @@
+export { NewPriceItemScreen as default } from '../../features/prices/price-item-screens';

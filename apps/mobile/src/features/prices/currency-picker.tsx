@@ -1,0 +1,36 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CURRENCIES, findCurrencies } from '../../domain/money/currencies';
+import { foldSearchText } from '../../domain/search-text';
+import { ChoiceSheet } from '../../ui/choice-sheet';
+import { SearchField } from '../../ui/search-field';
+import { NoMatchesView } from '../../ui/state-view';
+import { LAST_CURRENCY_SETTING } from './currency-setting';
+
+const PINNED_CURRENCIES = [LAST_CURRENCY_SETTING.defaultValue, 'EUR', 'GBP', 'USD'];
+
+interface CurrencyPickerProps {
+  value: string;
+  onChange: (currency: string) => void;
+  onClose: () => void;
+}
+
+export function CurrencyPicker(props: CurrencyPickerProps): ReactNode {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim();
+  const pinnedCodes = query ? findCurrencies(query) : [props.value, ...PINNED_CURRENCIES];
+  const currencies = new Set([
+    ...CURRENCIES.filter(({ code }) => pinnedCodes.includes(code)),
+    ...CURRENCIES.filter(({ code, name }) => foldSearchText(`${code} ${name}`).includes(foldSearchText(query))),
+  ]);
+  return (
+    <ChoiceSheet
+      {...props}
+      title={t('prices.currency')}
+      options={[...currencies].map(({ code, name }) => ({ value: code, title: code, subtitle: name }))}
+      toolbar={<SearchField label={t('prices.searchCurrencies')} value={searchText} onChangeText={setSearchText} />}
+      emptyView={<NoMatchesView onClear={() => setSearchText('')} />}
+    />
+  );
+}
