@@ -6,7 +6,7 @@ export interface ProductCode {
   format: BarcodeFormat;
   /** The identity of the product: the zero-padded GTIN-14 of a valid GTIN, and otherwise `code`. */
   codeKey: string;
-  /** A second identity of digits that have two readings, such as EAN-8 and UPC-E. */
+  /** The identity as a UPC-E, for eight digits of unknown format that are valid as both EAN-8 and UPC-E. */
   alternateCodeKey: string | null;
 }
 
@@ -28,7 +28,7 @@ function extractGtin(text: string): string | undefined {
 export function identifyProductCode(value: string, knownFormat?: BarcodeFormat): ProductCode {
   const code = value.trim();
   const gtin = extractGtin(code);
-  const upcA = knownFormat === undefined || knownFormat === 'upce' ? expandUpcE(code) : undefined;
+  const upcA = knownFormat === 'ean8' ? undefined : expandUpcE(gtin ?? code);
   if (upcA && (knownFormat === 'upce' || !gtin)) {
     return { code, format: 'upce', codeKey: padGtin(upcA), alternateCodeKey: null };
   }
@@ -36,9 +36,10 @@ export function identifyProductCode(value: string, knownFormat?: BarcodeFormat):
     const format = FORMATS_BY_GTIN_LENGTH[gtin.length] ?? 'code128';
     return { code: gtin, format, codeKey: padGtin(gtin), alternateCodeKey: upcA ? padGtin(upcA) : null };
   }
-  // A spreadsheet drops the leading zero of a UPC-A. The 11 digits remain a key, because they can also be a SKU.
-  if (code.length === 11 && isValidGtin(`0${code}`) && knownFormat === undefined) {
-    return { code: `0${code}`, format: 'upca', codeKey: padGtin(code), alternateCodeKey: code };
+  // A spreadsheet drops the leading zero of a UPC-A. A scan of the 11 digits gets the same key, as they can be a SKU.
+  if (code.length === 11 && isValidGtin(`0${code}`)) {
+    const spelling = knownFormat ? { code, format: knownFormat } : ({ code: `0${code}`, format: 'upca' } as const);
+    return { ...spelling, codeKey: padGtin(code), alternateCodeKey: null };
   }
   const format = knownFormat ?? (/^[ -~]{1,80}$/.test(code) ? 'code128' : 'qr');
   return { code, format, codeKey: code, alternateCodeKey: null };

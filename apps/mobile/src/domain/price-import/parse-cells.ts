@@ -23,7 +23,7 @@ export function parseCodeCell(cell: Cell, formatText: string): ProductCode | Cod
   if (typeof cell === 'number' && cell >= 10 ** SPREADSHEET_PRECISION) return 'roundedCode';
   const text = unescapeCode(String(cell).trim()).trim();
   if (text.length > MAX_CODE_LENGTH) return 'codeTooLong';
-  if (text && isBarcodeFormat(formatText) && !text.includes('E+')) return identifyProductCode(text, formatText);
+  if (text && isBarcodeFormat(formatText) && !/[.,]\d+E\+/.test(text)) return identifyProductCode(text, formatText);
   if (/^\d+$/.test(text)) return identifyProductCode(text);
   if (EMPTY_VALUE_PATTERN.test(text)) return 'missingCode';
   const numerals = normalizeNumerals(text);

@@ -18,9 +18,9 @@ export interface PriceTable {
   headers: string[];
   /** The non-empty rows below the header. */
   rows: TableRow[];
-  /** Evenly spaced rows, from which columns are proposed. */
+  /** Evenly spaced rows, and the first row with a value in each column. */
   sampleRows: Cell[][];
-  /** The median cell count of `sampleRows`. */
+  /** The median cell count of a row. */
   typicalCellCount: number;
 }
 
@@ -52,10 +52,12 @@ export function createPriceTable({ name, rows: sheetRows }: Worksheet): PriceTab
     .filter(({ cells }, index) => index > headerIndex && cells.some(isFilledCell));
   if (rows.length > MAX_ROW_COUNT) throw new ImportFileError('tooManyRows');
   const sampleStep = Math.ceil(rows.length / SAMPLE_ROW_COUNT);
-  const sampleRows = rows.filter((_row, index) => index % sampleStep === 0).map(({ cells }) => cells);
-  const cellCounts = sampleRows.map((cells) => cells.length).sort((left, right) => left - right);
+  const spacedRows = rows.filter((_row, index) => index % sampleStep === 0).map(({ cells }) => cells);
+  const cellCounts = spacedRows.map((cells) => cells.length).sort((left, right) => left - right);
   const typicalCellCount = cellCounts[Math.floor((cellCounts.length - 1) / 2)] ?? 0;
   const headerRow = sheetRows[headerIndex] ?? Array<string>(typicalCellCount).fill('');
+  const firstFilledRows = headerRow.flatMap((_header, index) => rows.find(({ cells }) => cells[index]) ?? []);
+  const sampleRows = [...new Set([...spacedRows, ...firstFilledRows.map(({ cells }) => cells)])];
   return {
     name,
     headers: headerRow.map((_cell, index) => getCellText(headerRow, index)),

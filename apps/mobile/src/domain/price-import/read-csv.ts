@@ -21,14 +21,22 @@ function selectDelimiter(text: string): string {
   return DELIMITERS[scores.findIndex((score) => score >= (Math.floor(bestScore) || bestScore))]!;
 }
 
+/** Papa Parse recognizes an opening quote only directly after the delimiter. */
+function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
+  if (!text.includes(`${delimiter} "`)) return text;
+  return text.replace(new RegExp(`(^|[${delimiter}]) *((?:"[^"]*")+) *(?=[${delimiter}]|$)`, 'gm'), '$1$2');
+}
+
 export function readCsvRows(text: string, options?: TaskOptions): Promise<string[][]> {
-  const normalizedText = text.replace(/\r+\n?/g, '\n');
+  const lineFeedText = text.replace(/\r\r?\n|\r/g, '\n');
+  const delimiter = selectDelimiter(lineFeedText);
+  const normalizedText = removeSpacesBeforeQuotes(lineFeedText, delimiter);
   const slicer = new TimeSlicer(options);
   const rows: string[][] = [];
   let filledRowCount = 0;
   return new Promise((resolve, reject) => {
     const configuration: Papa.ParseLocalConfig<string[]> = {
-      delimiter: selectDelimiter(normalizedText),
+      delimiter,
       newline: '\n',
       chunkSize: CHUNK_SIZE,
       chunk({ data, errors, meta }, parser) {
