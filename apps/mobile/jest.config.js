@@ -20,11 +20,12 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/*.test.tsx'],
     setupFiles: ['<rootDir>/test/native-module-mocks.js'],
+    transform: { '\\.mjs$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
     resolver: 'react-native-reanimated/jest/resolver',
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
-      '/plugin/',
+      '/react-native-(reanimated|worklets)/plugin/',
     ],
   })),
 };

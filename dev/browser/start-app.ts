@@ -40,4 +40,6 @@ globalThis.appDependencies = {
     openAppSettings: async () => showToast('Change this site’s permissions from the browser’s address bar.'),
   },
 };
+// expo-camera mirrors a webcam's preview, which would show text backwards.
+document.head.insertAdjacentHTML('beforeend', '<style>video { transform: none !important }</style>');
 registerApp(globalThis.appDependencies);

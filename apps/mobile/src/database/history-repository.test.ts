@@ -35,6 +35,7 @@ beforeEach(async () => {
   await database
     .insertInto('voiceTurns')
     .values({
+      ...LANGUAGES,
       id: 'turn',
       conversationId: 'conversation',
       side: 'A',

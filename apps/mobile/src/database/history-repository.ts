@@ -35,7 +35,7 @@ function selectTranslations(filter: HistoryFilter, query: string): RawBuilder<un
 function selectConversations(query: string): RawBuilder<unknown> {
   return sql`
     SELECT conversations.id, 'conversation', conversations.createdAt, 0, transcript, nullif(translation, ''),
-      iif(side = 'A', langA, langB), iif(side = 'A', langB, langA)
+      voiceTurns.sourceLang, voiceTurns.targetLang
     FROM conversations JOIN voiceTurns ON voiceTurns.id = (
       SELECT turn.id FROM voiceTurns AS turn LEFT JOIN translations ON translations.voiceTurnId = turn.id
       WHERE turn.conversationId = conversations.id AND ${matchSearchText('translations.searchText', query)}
