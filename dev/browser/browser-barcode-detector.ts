@@ -8,11 +8,7 @@ function compensateViewMapping(point: Point, video: HTMLVideoElement): Point {
   const coverScale = Math.max(clientWidth / videoWidth, clientHeight / videoHeight);
   const viewX = clientWidth / 2 + (point.x - videoWidth / 2) * coverScale;
   const viewY = clientHeight / 2 + (point.y - videoHeight / 2) * coverScale;
-  const isMirrored = new DOMMatrix(getComputedStyle(video).transform).a < 0;
-  return {
-    x: ((isMirrored ? clientHeight - clientWidth + viewX : viewX) * videoWidth) / clientHeight,
-    y: (viewY * clientWidth) / videoHeight,
-  };
+  return { x: (viewX * videoWidth) / clientHeight, y: (viewY * clientWidth) / videoHeight };
 }
 
 /**
