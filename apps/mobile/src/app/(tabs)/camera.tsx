@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../navigation/error-screens';
+export { CameraScreen as default } from '../../features/camera/camera-screen';

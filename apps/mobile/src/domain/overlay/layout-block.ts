@@ -14,6 +14,7 @@ import { detectAlignment, findFreeSpan, overlapsVertically, resizeWithinSpan, ty
 
 /** Font sizes per height of a line box, which includes the detector's padding. */
 const FONT_SIZE_RATIO = 0.76;
+const SIMILAR_HEIGHT_TOLERANCE = 0.2;
 /** In font sizes. */
 const TEXT_PADDING = 0.15;
 /** A translation shrinks to this fraction of the original size before its box grows. */
@@ -44,6 +45,20 @@ export interface BlockOverlay {
 }
 
 type TextArea = Pick<BlockOverlay, 'textBox' | 'textAlign'>;
+
+function getLineHeight({ cornerPoints: [topLeft, , , bottomLeft] }: TextLine): number {
+  return Math.hypot(bottomLeft[0] - topLeft[0], bottomLeft[1] - topLeft[1]);
+}
+
+/** Line boxes vary with ascenders and descenders, so all of the page's lines of a similar height are averaged. */
+function estimateFontSize(lines: TextLine[], page: OverlayPage): number {
+  const computeMean = (values: number[]): number => values.reduce((sum, value) => sum + value, 0) / values.length;
+  const blockHeight = computeMean(lines.map(getLineHeight));
+  const similarHeights = page.blocks
+    .flatMap((block) => block.lines.map(getLineHeight))
+    .filter((height) => Math.abs(height - blockHeight) < SIMILAR_HEIGHT_TOLERANCE * blockHeight);
+  return FONT_SIZE_RATIO * computeMean([blockHeight, ...similarHeights]);
+}
 
 /** The label takes the space up to its price, and never covers it. */
 function findLabelArea(lines: TextLine[], priceLines: TextLine[], textWidth: number): TextArea {
@@ -107,7 +122,7 @@ export function layoutBlock(
   if (lines.length === 0 || text === '' || text === label) return undefined;
 
   const covers = lines.map((line) => getEnclosingBox([line]));
-  const originalSize = (FONT_SIZE_RATIO * covers.reduce((sum, { height }) => sum + height, 0)) / covers.length;
+  const originalSize = estimateFontSize(lines, page);
   const padding = TEXT_PADDING * originalSize;
   const textWidth = estimateTextWidth(text) * originalSize + 2 * padding;
   const fitText = (area: TextArea): TextArea & { fontSize: number } => ({

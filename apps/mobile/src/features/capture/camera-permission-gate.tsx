@@ -15,6 +15,8 @@ interface CameraPermissionGateProps {
   alternativeAction?: Action;
   /** Wraps the explanation, for example in a `Screen`. */
   renderFallback?: (view: ReactNode) => ReactNode;
+  /** Renders `children` without the permission, while they show no camera. */
+  isBypassed?: boolean;
   children: ReactNode;
 }
 
@@ -23,6 +25,7 @@ export function CameraPermissionGate({
   explanation,
   alternativeAction,
   renderFallback = (view) => view,
+  isBypassed,
   children,
 }: CameraPermissionGateProps): ReactNode {
   const { t } = useTranslation();
@@ -36,7 +39,7 @@ export function CameraPermissionGate({
     }, [getPermission, requestPermission]),
   );
 
-  if (permission?.granted) return children;
+  if (permission?.granted || isBypassed) return children;
   if (!permission) return renderFallback(<LoadingView />);
   const isDenied = permission.status === 'denied';
   return renderFallback(

@@ -1,7 +1,7 @@
 import type { CameraView } from 'expo-camera';
 import { useCallback, useMemo, useState } from 'react';
 
-interface PhotoCamera {
+export interface PhotoCamera {
   /** Spread these on a `CameraPreview`. */
   previewProps: { cameraRef: (camera: CameraView | null) => void; onCameraReady: () => void };
   isReady: boolean;

@@ -1,0 +1,1 @@
+export { SavedResultScreen as default } from '../../features/camera/saved-result-screen';
