@@ -14,18 +14,19 @@ const WORD_PATTERN = new RegExp(
 
 /** In font sizes, slightly above those of the system sans-serif fonts. The first match applies. */
 const GLYPH_WIDTHS: [RegExp, number][] = [
-  [/[\sijlI.,:;!'’|]/, 0.29],
-  [/[frt()/-]/, 0.4],
-  [/[mwMWжмшщыюфЖМШЩЫЮФ%@—]/, 0.93],
-  [/[a-z0-9]/, 0.6],
+  [/[\sijlI.,:;!'’|]/, 0.27],
+  [/[frt()/-]/, 0.37],
+  [/[mwMWжмшщыюфЖМШЩЫЮФ%@—]/, 0.88],
+  [/[a-z0-9]/, 0.56],
   [/\p{Mn}/u, 0],
-  [/\p{Lu}/u, 0.71],
+  [/\p{Lu}/u, 0.68],
   [new RegExp(String.raw`[${FULL_WIDTH_RANGES}\uAC00-\uD7AF\u{10000}-\u{10FFFF}]`, 'u'), 1.02],
-  [/[\u0B80-\u0DFF\u1000-\u109F\u1200-\u139F\u1780-\u17FF]/, 0.92],
-  [/[\u0900-\u0B7F]/, 0.68],
-  [/[\u0590-\u06FF]/, 0.55],
+  // Tamil, Malayalam, Sinhala and Myanmar.
+  [/[\u0B80-\u0BFF\u0D00-\u0DFF\u1000-\u109F]/, 0.92],
+  // Armenian, Telugu, Kannada, Georgian, Ethiopic and Khmer.
+  [/[\u0530-\u058F\u0C00-\u0CFF\u10A0-\u10FF\u1200-\u139F\u1780-\u17FF]/, 0.76],
 ];
-const DEFAULT_GLYPH_WIDTH = 0.63;
+const DEFAULT_GLYPH_WIDTH = 0.62;
 
 /** In font sizes. An estimate, because React Native measures text only after it is laid out. */
 export function estimateTextWidth(text: string): number {

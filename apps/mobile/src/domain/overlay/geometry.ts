@@ -49,7 +49,11 @@ export function getLineBounds(lines: readonly TextLine[], angle = 0): Bounds {
 /** The mean reading direction of `lines` in radians, weighted by squared length because a short line's angle is noisy. */
 export function getReadingAngle(lines: readonly TextLine[]): number {
   const sumExtents = (axis: 0 | 1): number =>
-    lines.reduce((sum, { cornerPoints: [start, end] }) => sum + (end[axis] - start[axis]) * Math.hypot(end[0] - start[0], end[1] - start[1]), 0);
+    lines.reduce(
+      (sum, { cornerPoints: [start, end] }) =>
+        sum + (end[axis] - start[axis]) * Math.hypot(end[0] - start[0], end[1] - start[1]),
+      0,
+    );
   return Math.atan2(sumExtents(1), sumExtents(0));
 }
 

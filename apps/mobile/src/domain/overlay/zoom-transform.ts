@@ -72,7 +72,7 @@ export function getInitialTransform(area: ZoomArea, focus?: Bounds): ZoomTransfo
   const { content, viewport } = area;
   const widthScale = viewport.width / content.width;
   const coverScale = Math.max(widthScale, viewport.height / content.height);
-if (!focus) return { x: 0, y: 0, scale: content.height > content.width ? coverScale : widthScale };
+  if (!focus) return { x: 0, y: 0, scale: content.height > content.width ? coverScale : widthScale };
   const focusScale = (viewport.width - 2 * FOCUS_MARGIN) / (focus.right - focus.left);
   const scale = clampScale(Math.max(widthScale, Math.min(focusScale, coverScale)), area);
   const top = Math.max(FOCUS_MARGIN, (viewport.height - (focus.bottom - focus.top) * scale) / 2);

@@ -51,7 +51,7 @@ export const BlockTranslation = memo(
               lineHeight,
               color: overlay.textColor,
               fontWeight: '500',
-transform: [{ translateX: PADDING_SIGNS[textAlign] * padding }],
+              transform: [{ translateX: PADDING_SIGNS[textAlign] * padding }],
               writingDirection: direction,
               textAlign: I18nManager.isRTL ? MIRRORED_ALIGNMENTS[textAlign] : textAlign,
               textDecorationLine: block.warnings?.includes('number_mismatch') ? 'underline' : 'none',

@@ -35,7 +35,7 @@ export function CameraScreen(): ReactNode {
 
   const { phase, view, image, reading } = state;
   const isFrozen = view === 'frozen';
-const isTranslating = phase === 'translating';
+  const isTranslating = phase === 'translating';
   const photo = useMemo(
     () => image && { uri: `data:image/jpeg;base64,${image.base64}`, width: image.width, height: image.height },
     [image],
@@ -65,20 +65,42 @@ const isTranslating = phase === 'translating';
       )}
     >
       <FrameScreen
-  photo={view === 'preview' ? undefined : photo}
-  reading={reading}
-  preview={!isFrozen && <CameraPreview {...camera.previewProps} enableTorch={isTorchOn} animateShutter={!isAutoOn} />}
-  header={<><LanguagePill languages={languages} onChange={setLanguages} />
-  {!isFrozen && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}</>}
-  isTranslating={isTranslating}
-  saveButton={image && reading && <SaveFrameButton image={image} reading={reading} isDisabled={isTranslating} />}
-  onTouch={() => session.freezeFrame()}
-  onClose={() => session.resetSession()}
->
-<CameraStatus state={state} languages={languages} isAutoOn={isAutoOn} onRetry={() => void session.retranslateFrame(languages)} />
-{isFrozen && !reading && <Button variant="secondary" label={t('common.cancel')} onPress={() => session.resetSession()} />}
-{!isFrozen && <CaptureControls isDisabled={!canTranslate} isCameraReady={camera.isReady} isBusy={phase === 'capturing' && !isAutoOn} isAutoOn={isAutoOn} onCapture={captureFrame} onAutoChange={changeAutoMode} />}
-</FrameScreen>
+        photo={view === 'preview' ? undefined : photo}
+        reading={reading}
+        preview={
+          !isFrozen && <CameraPreview {...camera.previewProps} enableTorch={isTorchOn} animateShutter={!isAutoOn} />
+        }
+        header={
+          <>
+            <LanguagePill languages={languages} onChange={setLanguages} />
+            {!isFrozen && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
+          </>
+        }
+        isTranslating={isTranslating}
+        saveButton={image && reading && <SaveFrameButton image={image} reading={reading} isDisabled={isTranslating} />}
+        onTouch={() => session.freezeFrame()}
+        onClose={() => session.resetSession()}
+      >
+        <CameraStatus
+          state={state}
+          languages={languages}
+          isAutoOn={isAutoOn}
+          onRetry={() => void session.retranslateFrame(languages)}
+        />
+        {isFrozen && !reading && (
+          <Button variant="secondary" label={t('common.cancel')} onPress={() => session.resetSession()} />
+        )}
+        {!isFrozen && (
+          <CaptureControls
+            isDisabled={!canTranslate}
+            isCameraReady={camera.isReady}
+            isBusy={phase === 'capturing' && !isAutoOn}
+            isAutoOn={isAutoOn}
+            onCapture={captureFrame}
+            onAutoChange={changeAutoMode}
+          />
+        )}
+      </FrameScreen>
     </CameraPermissionGate>
   );
 }

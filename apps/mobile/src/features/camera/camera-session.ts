@@ -60,8 +60,8 @@ export class CameraSession {
   async retranslateFrame(languages: FrameLanguages): Promise<void> {
     const { view, image, reading } = this.store.getState();
     if (view !== 'frozen' || !image) return this.resetSession();
-if (languages.source === languages.target) return;
-await this.#runOperation((signal) => {
+    if (languages.source === languages.target) return;
+    await this.#runOperation((signal) => {
       if (reading?.source === languages.source)
         return this.#translateReading(image, changeTarget(reading, languages.target), signal);
       this.store.setState({ reading: undefined, error: undefined });

@@ -9,7 +9,6 @@ import { Touchable } from '../../ui/touchable';
 import { ShutterButton } from '../capture/camera-controls';
 import type { CaptureTrigger } from './camera-session';
 
-
 interface CaptureControlsProps {
   isDisabled: boolean;
   isCameraReady: boolean;
@@ -46,8 +45,22 @@ export function CaptureControls({
         onPress={() => onCapture('shutter')}
       />
       <View style={styles.side}>
-        <Touchable role="switch" aria-checked={isAutoOn} onPress={() => onAutoChange(!isAutoOn)} style={[styles.autoSwitch, { backgroundColor: FIXED_COLORS[isAutoOn ? 'white' : 'scrim'] }]}>
-<AppText variant="secondary" isBold numberOfLines={1} maxFontSizeMultiplier={1.4} style={{ color: FIXED_COLORS[isAutoOn ? 'black' : 'white'] }}>{t('camera.auto')}</AppText></Touchable>
+        <Touchable
+          role="switch"
+          aria-checked={isAutoOn}
+          onPress={() => onAutoChange(!isAutoOn)}
+          style={[styles.autoSwitch, { backgroundColor: FIXED_COLORS[isAutoOn ? 'white' : 'scrim'] }]}
+        >
+          <AppText
+            variant="secondary"
+            isBold
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={{ color: FIXED_COLORS[isAutoOn ? 'black' : 'white'] }}
+          >
+            {t('camera.auto')}
+          </AppText>
+        </Touchable>
       </View>
     </View>
   );
@@ -55,6 +68,12 @@ export function CaptureControls({
 
 const styles = StyleSheet.create({
   row: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingBottom: SPACING.xs },
-  autoSwitch: { minHeight: MIN_TOUCH_SIZE, maxWidth: '100%', justifyContent: 'center', paddingHorizontal: SPACING.lg, borderRadius: RADIUS.pill },
-side: { flex: 1, alignItems: 'center' },
+  autoSwitch: {
+    minHeight: MIN_TOUCH_SIZE,
+    maxWidth: '100%',
+    justifyContent: 'center',
+    paddingHorizontal: SPACING.lg,
+    borderRadius: RADIUS.pill,
+  },
+  side: { flex: 1, alignItems: 'center' },
 });

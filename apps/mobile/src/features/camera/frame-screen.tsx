@@ -23,7 +23,14 @@ interface FrameScreenProps extends ResultSheetOptions {
 }
 
 /** An edge-to-edge camera preview or photo, with the result sheet once there is a `reading`. */
-export function FrameScreen({ photo, reading, header, preview, children, ...sheetOptions }: FrameScreenProps): ReactNode {
+export function FrameScreen({
+  photo,
+  reading,
+  header,
+  preview,
+  children,
+  ...sheetOptions
+}: FrameScreenProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
@@ -51,7 +58,13 @@ export function FrameScreen({ photo, reading, header, preview, children, ...shee
       </View>
       {photo && (
         <View style={reading ? styles.viewport : StyleSheet.absoluteFill}>
-          <TranslatedPhoto photo={photo} reading={reading} menu={menu} isOriginalShown={isOriginalShown} onTouch={sheetOptions.onTouch} />
+          <TranslatedPhoto
+            photo={photo}
+            reading={reading}
+            menu={menu}
+            isOriginalShown={isOriginalShown}
+            onTouch={sheetOptions.onTouch}
+          />
         </View>
       )}
       <View style={styles.panel}>{children}</View>

@@ -40,7 +40,7 @@ export function ResultSheet({
   const colors = useColors();
   const [detent, setDetent] = useState<SheetDetent>('compact');
   const [isOrderOpen, setIsOrderOpen] = useState(false);
-const maxHeight = LIST_HEIGHTS[detent] * useWindowDimensions().height;
+  const maxHeight = LIST_HEIGHTS[detent] * useWindowDimensions().height;
   const { blocks, detected, target } = reading;
   return (
     <View
@@ -81,10 +81,21 @@ const maxHeight = LIST_HEIGHTS[detent] * useWindowDimensions().height;
         )}
       />
       <View style={[styles.footer, { borderColor: colors.border }]}>
-        {menu.order.size > 0 ? <Button icon={Utensils} label={t('camera.order.show', { quantity: formatNumber(countOrderItems(menu.order)) })} onPress={() => setIsOrderOpen(true)} style={styles.orderButton} /> :
-<View style={styles.actions}><ResultActions text={joinTranslations(reading)} language={target} /></View>}
-{saveButton}</View>
-{isOrderOpen && <OrderCard reading={reading} menu={menu} onClose={() => setIsOrderOpen(false)} />}
+        {menu.order.size > 0 ? (
+          <Button
+            icon={Utensils}
+            label={t('camera.order.show', { quantity: formatNumber(countOrderItems(menu.order)) })}
+            onPress={() => setIsOrderOpen(true)}
+            style={styles.orderButton}
+          />
+        ) : (
+          <View style={styles.actions}>
+            <ResultActions text={joinTranslations(reading)} language={target} />
+          </View>
+        )}
+        {saveButton}
+      </View>
+      {isOrderOpen && <OrderCard reading={reading} menu={menu} onClose={() => setIsOrderOpen(false)} />}
     </View>
   );
 }
@@ -111,6 +122,6 @@ const styles = StyleSheet.create({
     borderTopWidth: StyleSheet.hairlineWidth,
   },
   orderButton: { flexGrow: 1, flexShrink: 1, marginHorizontal: SPACING.sm },
-// Offsets the negative margins that fit `ResultActions` into a card.
+  // Offsets the negative margins that fit `ResultActions` into a card.
   actions: { padding: SPACING.md, paddingTop: 0 },
 });

@@ -20,7 +20,8 @@ export function SaveFrameButton({ image, reading, isDisabled }: SaveFrameButtonP
   const isDeleted = useStoredTranslation(data?.id ?? '').data === null;
   const isSaved = data !== undefined && variables.reading === reading && !isDeleted;
   return (
-    <Button variant="secondary"
+    <Button
+      variant="secondary"
       label={t(isSaved ? 'common.saved' : 'common.save')}
       icon={isSaved ? Check : undefined}
       isDisabled={isDisabled || isSaved || reading.blocks.every(({ translation }) => translation === undefined)}

@@ -26,24 +26,26 @@ export function SavedResultScreen(): ReactNode {
 
   const { reading, imageUri } = query.data;
   return (
-    <FrameScreen header={<>
-        <IconButton
-          variant="scrim"
-          icon={ArrowLeft}
-          label={t('common.back')}
-          onPress={navigateBack}
-          style={getMirrorStyle()}
-        />
-        <View style={styles.title}>
-          <ScrimLabel text={formatLanguagePair(reading.detected, reading.target)} />
-        </View>
-      </>}
-        photo={imageUri ? { uri: imageUri, width: reading.width, height: reading.height } : undefined}
-        reading={reading}
-        saveButton={<SaveButton translationId={id} />}
-        bottomInset={insets.bottom}
-      />
-    
+    <FrameScreen
+      header={
+        <>
+          <IconButton
+            variant="scrim"
+            icon={ArrowLeft}
+            label={t('common.back')}
+            onPress={navigateBack}
+            style={getMirrorStyle()}
+          />
+          <View style={styles.title}>
+            <ScrimLabel text={formatLanguagePair(reading.detected, reading.target)} />
+          </View>
+        </>
+      }
+      photo={imageUri ? { uri: imageUri, width: reading.width, height: reading.height } : undefined}
+      reading={reading}
+      saveButton={<SaveButton translationId={id} />}
+      bottomInset={insets.bottom}
+    />
   );
 }
 

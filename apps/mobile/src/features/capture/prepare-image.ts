@@ -1,5 +1,6 @@
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
 import { readBytes, type FileStore } from '../../platform/file-store';
+import { flattenToJpeg } from './flatten-to-jpeg';
 
 export interface PreparedImage {
   bytes: Uint8Array;
@@ -15,13 +16,17 @@ interface JpegOptions {
   quality: number;
 }
 
-async function saveAsJpeg(uri: string, { maxLongEdge, quality }: JpegOptions): Promise<ImageResult> {
+async function saveResizedImage(
+  uri: string,
+  format: SaveFormat,
+  { maxLongEdge, quality }: JpegOptions,
+): Promise<ImageResult> {
   // The loader applies the EXIF orientation, and downsamples without decoding the full bitmap.
   const context = ImageManipulator.manipulate(uri, { maxWidth: maxLongEdge, maxHeight: maxLongEdge });
   try {
     const image = await context.renderAsync();
     return await image
-      .saveAsync({ format: SaveFormat.JPEG, compress: quality, base64: true })
+      .saveAsync({ format, compress: quality, base64: format === SaveFormat.JPEG })
       .finally(() => image.release());
   } finally {
     context.release();
@@ -32,9 +37,13 @@ async function saveAsJpeg(uri: string, { maxLongEdge, quality }: JpegOptions): P
 export async function prepareImage(fileStore: FileStore, uri: string, options: JpegOptions): Promise<PreparedImage> {
   const temporaryUris = [uri];
   try {
-    const { uri: jpegUri, base64 = '', width, height } = await saveAsJpeg(uri, options);
-    temporaryUris.push(jpegUri);
-    return { bytes: await readBytes(fileStore.openTemporaryFile(jpegUri)), base64, width, height };
+    // The manipulator's JPEG encoder turns transparent pixels black, which would hide black text.
+    const mayHaveAlpha = /png|webp|gif/.test((await fileStore.openTemporaryFile(uri)).type);
+    const format = mayHaveAlpha ? SaveFormat.PNG : SaveFormat.JPEG;
+    const { uri: resizedUri, base64 = '', width, height } = await saveResizedImage(uri, format, options);
+    temporaryUris.push(resizedUri);
+    const bytes = await readBytes(fileStore.openTemporaryFile(resizedUri));
+    return { width, height, ...(mayHaveAlpha ? flattenToJpeg(bytes, options.quality) : { bytes, base64 }) };
   } finally {
     await Promise.allSettled(temporaryUris.map((temporaryUri) => fileStore.deleteTemporaryFile(temporaryUri)));
   }
