@@ -27,3 +27,8 @@ export async function choosePhoto(page: Page, buffer: Buffer, mimeType = 'image/
 export function waitForTranslation(page: Page) {
   return getButton(getResultSheet(page), 'Save').and(page.locator(':enabled')).waitFor();
 }
+
+export async function waitForUpload(page: Page) {
+  const request = await page.waitForRequest('**/api/read-image');
+  return Buffer.from(request.postDataJSON().data, 'base64');
+}

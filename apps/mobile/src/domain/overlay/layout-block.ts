@@ -77,17 +77,14 @@ function findTextArea(lines: TextLine[], textWidth: number, fontSize: number, pa
   const bounds = getLineBounds(lines, angle);
   const rows = lines.map((line) => getLineBounds([line], angle));
   if (rows.some((row) => !overlapsVertically(rows[0]!, row))) {
-    const isCentered = detectAlignment(rows, fontSize / 2) === 'center';
+    const isCentered = detectAlignment(bounds, rows, fontSize / 2, 'left') === 'center';
     return {
       textBox: createOverlayBox(bounds, angle),
       textAlign: isCentered ? 'center' : isRightToLeft(page.target) ? 'right' : 'left',
     };
   }
-  const textAlign =
-    detectAlignment(
-      page.blocks.map((block) => getLineBounds(block.lines, angle)),
-      fontSize,
-    ) ?? 'center';
+  const blockBounds = page.blocks.map((block) => getLineBounds(block.lines, angle));
+  const textAlign = detectAlignment(bounds, blockBounds, fontSize / 2, 'center');
   const width = bounds.right - bounds.left;
   const requestedWidth = Math.max(width, Math.min(textWidth * MIN_SIZE_BEFORE_GROWTH, width * MAX_WIDTH_GROWTH));
   const span = findFreeSpan(

@@ -24,7 +24,8 @@ export function splitMenuRow({ text, lines }: Pick<TextBlock, 'text' | 'lines'>)
 /** Removes `price` from the end of `translation`, also where its separators or its currency sign have moved. */
 export function removePrice(translation: string, price: string): string {
   if (price === '') return translation;
-  if (translation.endsWith(price)) return translation.slice(0, -price.length).trim() || translation;
+  const prefix = translation.slice(0, -price.length);
+  if (translation.endsWith(price) && !/\p{Nd}$/u.test(prefix)) return prefix.trim() || translation;
   const digits = price.match(/\p{Nd}/gu);
   if (!digits) return translation;
   const separator = String.raw`[\s.,:'–\-\p{Sc}]*`;

@@ -1,5 +1,5 @@
 import type { TextLine } from '@translator-scanner/contracts';
-import { getBounds, getLineBounds, type Bounds, type Size } from './geometry';
+import { getLineBounds, type Bounds, type Size } from './geometry';
 
 export type TextAlignment = 'left' | 'center' | 'right';
 type Span = Pick<Bounds, 'left' | 'right'>;
@@ -8,13 +8,21 @@ type Span = Pick<Bounds, 'left' | 'right'>;
 const LINE_PADDING = 0.25;
 const ALIGNMENT_FRACTIONS: Record<TextAlignment, number> = { left: 0, center: 0.5, right: 1 };
 
-/** Returns the alignment that `rows` share, or undefined when they share none or several. */
-export function detectAlignment(rows: Span[], tolerance: number): TextAlignment | undefined {
-  const alignments = (['left', 'center', 'right'] as const).filter((alignment) => {
-    const anchors = rows.map(({ left, right }) => left + (right - left) * ALIGNMENT_FRACTIONS[alignment]);
-    return Math.max(...anchors) - Math.min(...anchors) < tolerance;
-  });
-  return alignments.length === 1 ? alignments[0] : undefined;
+/** Returns the alignment that `row` shares with the most of `rows`, or `defaultAlignment` on a tie. */
+export function detectAlignment(
+  row: Span,
+  rows: Span[],
+  tolerance: number,
+  defaultAlignment: TextAlignment,
+): TextAlignment {
+  const countAlignedRows = (alignment: TextAlignment): number => {
+    const getAnchor = ({ left, right }: Span): number => left + (right - left) * ALIGNMENT_FRACTIONS[alignment];
+    return rows.filter((other) => Math.abs(getAnchor(other) - getAnchor(row)) < tolerance).length;
+  };
+  return (['left', 'center', 'right'] as const).reduce(
+    (best, alignment) => (countAlignedRows(alignment) > countAlignedRows(best) ? alignment : best),
+    defaultAlignment,
+  );
 }
 
 export function overlapsVertically(bounds: Bounds, line: Bounds): boolean {
@@ -22,17 +30,20 @@ export function overlapsVertically(bounds: Bounds, line: Bounds): boolean {
   return line.top + padding < bounds.bottom && line.bottom - padding > bounds.top;
 }
 
+/** Returns where the center line of `bounds` enters and leaves the image. */
+function findImageSpan({ top, bottom }: Bounds, angle: number, { width, height }: Size): Span {
+  const [cosine, sine, offset] = [Math.cos(angle), Math.sin(angle), (top + bottom) / 2];
+  const xCrossings = [0, width].map((x) => (x + offset * sine) / cosine);
+  const yCrossings = [0, height].map((y) => (y - offset * cosine) / (sine || Number.EPSILON));
+  return {
+    left: Math.max(Math.min(...xCrossings), Math.min(...yCrossings)),
+    right: Math.min(Math.max(...xCrossings), Math.max(...yCrossings)),
+  };
+}
+
 /** Returns how far `bounds` can extend along `angle` before it meets one of `obstacles` or the image's edge. */
-export function findFreeSpan(bounds: Bounds, angle: number, obstacles: TextLine[], { width, height }: Size): Span {
-  let { left, right } = getBounds(
-    [
-      [0, 0],
-      [width, 0],
-      [width, height],
-      [0, height],
-    ],
-    angle,
-  );
+export function findFreeSpan(bounds: Bounds, angle: number, obstacles: TextLine[], imageSize: Size): Span {
+  let { left, right } = findImageSpan(bounds, angle, imageSize);
   for (const obstacle of obstacles.map((line) => getLineBounds([line], angle))) {
     if (!overlapsVertically(bounds, obstacle)) continue;
     if (obstacle.left < bounds.left) left = Math.max(left, obstacle.right);

@@ -35,7 +35,7 @@ export const BlockTranslation = memo(
     // The shadow blends the flat color into the photo's uneven lighting.
     const coverStyle = {
       backgroundColor,
-      boxShadow: `0 0 ${Math.ceil(padding)}px ${Math.ceil(padding / 2)}px ${backgroundColor}`,
+      boxShadow: `0 0 ${Math.ceil(padding)}px ${backgroundColor}`,
     };
     return (
       <>

@@ -9,14 +9,16 @@ const REQUEST_CONCURRENCY = 3;
 /** This many failures in a row point to the server or the connection, so no further block is sent. */
 const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
-/** A row's price is not sent, so the model cannot alter it. A refused block gets a warning and no translation. */
+/** A refused block gets a warning and no translation. */
 async function translateBlock(
   service: TranslationService,
   block: FrameBlock,
   { source, target, detected }: FrameReading,
   signal: AbortSignal,
 ): Promise<FrameBlock> {
-  const { label, price } = splitMenuRow(block);
+  // A price in Western digits is not sent, so the model cannot alter it. Other numerals need translation.
+  const row = splitMenuRow(block);
+  const { label, price } = /\d/.test(row.price) ? row : { label: block.text, price: '' };
   const chunkedTranslation = new ChunkedTranslation(service, { text: label, source, target, detected });
   try {
     const { translation, warnings } = await chunkedTranslation.translateRemainingText(signal);
