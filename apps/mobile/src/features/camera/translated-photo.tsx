@@ -6,9 +6,9 @@ import type { FrameReading } from '../../domain/frame-reading';
 import { findBlockAtPoint } from '../../domain/overlay/find-block-at-point';
 import { getLineBounds, type Size } from '../../domain/overlay/geometry';
 import { SPACING } from '../../ui/theme';
+import { ZoomableView } from '../../ui/zoomable-view';
 import { BlockTranslation, OrderHighlight } from './block-overlay';
 import type { MenuOrderState } from './use-menu-order';
-import { ZoomableView } from './zoomable-view';
 
 export interface Photo extends Size {
   uri: string;

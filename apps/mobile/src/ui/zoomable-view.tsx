@@ -11,14 +11,14 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Bounds, Size } from '../../domain/overlay/geometry';
+import type { Bounds, Size } from '../domain/overlay/geometry';
 import {
   clampTransform,
   convertToContentPoint,
   getInitialTransform,
   zoomAtPoint,
-} from '../../domain/overlay/zoom-transform';
-import { ANIMATION_DURATION_MS } from '../../ui/theme';
+} from '../domain/overlay/zoom-transform';
+import { ANIMATION_DURATION_MS } from './theme';
 
 interface ZoomableViewProps extends Size {
   /** The accessible name. */
@@ -26,7 +26,7 @@ interface ZoomableViewProps extends Size {
   /** The part of the content to keep in view until the user pans or zooms. */
   focus?: Bounds;
   /** `point` is in content coordinates. */
-  onTap: (point: Point, scale: number) => void;
+  onTap?: (point: Point, scale: number) => void;
   onTouch?: () => void;
   children: ReactNode;
 }
@@ -69,7 +69,8 @@ function ZoomableContent({
       if (onTouch) scheduleOnRN(onTouch);
     },
     onActivate: (event) => {
-      scheduleOnRN(onTap, convertToContentPoint([event.x, event.y], transform.get(), area), transform.get().scale);
+      if (onTap)
+        scheduleOnRN(onTap, convertToContentPoint([event.x, event.y], transform.get(), area), transform.get().scale);
     },
   });
   const gesture = useCompetingGestures(useSimultaneousGestures(pan, pinch), tap);
