@@ -1,0 +1,79 @@
+import { MIN_CLIP_DURATION_MS } from '@translator-scanner/contracts';
+import type { AppStorage } from '../../database/database';
+import { deleteStoredFiles, writeFileAndRow } from '../../database/stored-files';
+import {
+  deleteVoiceTurn,
+  insertVoiceTurn,
+  listPendingVoiceTurns,
+  updateVoiceTurn,
+  type NewVoiceTurn,
+  type VoiceTurn,
+} from '../../database/voice-repository';
+import { reduceTurn } from '../../domain/voice/turn-state';
+import { readBytes } from '../../platform/file-store';
+import { AUDIO_BYTES_PER_MS, type RecordedClip } from './record-clip';
+import { failIfInterrupted, type TurnContext } from './turn-context';
+
+/** The name derives from the turn, so that the partial file can be found after a crash. */
+function getRecorderFileName({ id }: VoiceTurn): string {
+  return `recording-${encodeURIComponent(id)}.wav`;
+}
+
+function storeAudio(storage: AppStorage, turn: VoiceTurn, content: Uint8Array): Promise<VoiceTurn> {
+  return writeFileAndRow(storage, { directory: 'voice', extension: 'wav', content }, async (audioPath) => {
+    const recordedTurn = reduceTurn(turn, { type: 'recorded', audioPath });
+    if (!(await updateVoiceTurn(storage, recordedTurn))) throw new Error(`Voice turn ${turn.id} does not exist`);
+    return recordedTurn;
+  });
+}
+
+/**
+ * Inserts a turn, runs `captureClip` and stores its audio. Returns the turn in the `uploading` status.
+ * A failure, or a clip below the minimum duration (which returns undefined), leaves no row and no file.
+ */
+export async function recordTurn(
+  { storage, activeTurns, onChange }: TurnContext,
+  newTurn: NewVoiceTurn,
+  captureClip: (fileName: string, turn: VoiceTurn) => Promise<RecordedClip>,
+): Promise<VoiceTurn | undefined> {
+  const turn = await insertVoiceTurn(storage, newTurn);
+  activeTurns.set(turn.id, new AbortController());
+  let clip: RecordedClip | undefined;
+  let recordedTurn: VoiceTurn | undefined;
+  try {
+    clip = await captureClip(getRecorderFileName(turn), turn);
+    if (clip.durationMs < MIN_CLIP_DURATION_MS) return undefined;
+    recordedTurn = await storeAudio(storage, turn, await readBytes(storage.fileStore.openTemporaryFile(clip.fileUri)));
+    return recordedTurn;
+  } finally {
+    if (clip) void storage.fileStore.deleteTemporaryFile(clip.fileUri).catch(() => undefined);
+    if (!recordedTurn) {
+      await Promise.allSettled([
+        deleteVoiceTurn(storage, turn),
+        deleteStoredFiles(storage, [getRecorderFileName(turn)]),
+      ]);
+      onChange(['voiceTurns', 'conversations']);
+    }
+    activeTurns.delete(turn.id);
+  }
+}
+
+async function recoverRecorderFile(storage: AppStorage, turn: VoiceTurn): Promise<VoiceTurn> {
+  const path = getRecorderFileName(turn);
+  const content = await readBytes(storage.fileStore.openFile(path)).catch(() => new Uint8Array());
+  const isLongEnough = content.length >= MIN_CLIP_DURATION_MS * AUDIO_BYTES_PER_MS;
+  const recoveredTurn = isLongEnough ? await storeAudio(storage, turn, content) : turn;
+  await deleteStoredFiles(storage, [path]);
+  return recoveredTurn;
+}
+
+/** Marks the turns that an earlier process left pending as failed, and keeps the audio that they had recorded. */
+export async function recoverInterruptedTurns(context: TurnContext): Promise<void> {
+  const { storage, activeTurns, onChange } = context;
+  const turns = (await listPendingVoiceTurns(storage)).filter(({ id }) => !activeTurns.has(id));
+  for (const turn of turns) {
+    const recoveredTurn = turn.status === 'recording' ? await recoverRecorderFile(storage, turn) : turn;
+    await updateVoiceTurn(storage, failIfInterrupted(context, recoveredTurn));
+    onChange(['voiceTurns']);
+  }
+}
