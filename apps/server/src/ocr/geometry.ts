@@ -17,6 +17,11 @@ export function getHeight([topLeft, , , bottomLeft]: CornerPoints): number {
   return Math.hypot(bottomLeft[0] - topLeft[0], bottomLeft[1] - topLeft[1]);
 }
 
+/** The length of the shorter side. */
+export function getThickness(box: CornerPoints): number {
+  return Math.min(getWidth(box), getHeight(box));
+}
+
 export function getAspectRatio(box: CornerPoints): number {
   return getWidth(box) / getHeight(box);
 }

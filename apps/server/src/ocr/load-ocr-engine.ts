@@ -2,7 +2,7 @@ import type { EngineContext } from '../engines/engine.ts';
 import { readManifestEntry } from '../models/model-manifest.ts';
 import { DEFAULT_OCR_MANIFEST } from './default-ocr-manifest.ts';
 import type { OcrEngine } from './ocr-engine.ts';
-import { ocrManifestSchema, type OcrManifest } from './ocr-manifest.ts';
+import { ocrManifestSchema, warnAboutSkippedRecognizer, type OcrManifest } from './ocr-manifest.ts';
 import type { OcrWorkerOptions } from './ocr-worker.ts';
 import { startOcrProcess } from './start-ocr-process.ts';
 
@@ -26,7 +26,12 @@ export async function loadOcrEngine(
     scriptRecognizers: [],
   };
   for (const { script, ...files } of manifest.scriptRecognizers) {
-    workerOptions.scriptRecognizers.push({ script, ...(await modelStore.resolveFiles(files, context)) });
+    try {
+      workerOptions.scriptRecognizers.push({ script, ...(await modelStore.resolveFiles(files, context)) });
+    } catch (error) {
+      context.signal.throwIfAborted();
+      warnAboutSkippedRecognizer(script, error);
+    }
   }
   return startOcrProcess(new URL('./ocr-worker.ts', import.meta.url), workerOptions, context.signal);
 }

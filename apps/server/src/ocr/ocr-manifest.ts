@@ -1,7 +1,7 @@
-import { LANGUAGES } from '@translator-scanner/contracts';
 import { z } from 'zod';
 import { modelFileSchema } from '../models/model-file.ts';
 
+const dedicatedScriptSchema = z.enum(['Cyrl', 'Deva', 'Kore', 'Thai']);
 const recognizerFilesSchema = z.strictObject({ model: modelFileSchema, configuration: modelFileSchema });
 
 export const ocrManifestSchema = z.strictObject({
@@ -10,9 +10,12 @@ export const ocrManifestSchema = z.strictObject({
   /** Reads Latin, Chinese and Japanese text. */
   recognizer: recognizerFilesSchema,
   /** Each replaces Tesseract for one ISO 15924 script. */
-  scriptRecognizers: z
-    .array(recognizerFilesSchema.extend({ script: z.enum(LANGUAGES.map(({ script }) => script)) }))
-    .default([]),
+  scriptRecognizers: z.array(recognizerFilesSchema.extend({ script: dedicatedScriptSchema })).default([]),
 });
 
+export type DedicatedScript = z.infer<typeof dedicatedScriptSchema>;
 export type OcrManifest = z.infer<typeof ocrManifestSchema>;
+
+export function warnAboutSkippedRecognizer(script: DedicatedScript, cause: unknown): void {
+  console.warn(`Tesseract reads the script ${script}, because its entry in scriptRecognizers failed. ${String(cause)}`);
+}

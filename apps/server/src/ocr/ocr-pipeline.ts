@@ -12,6 +12,7 @@ import { LineReader } from './recognition/line-reader.ts';
 import { computeConfidence, joinWords, type RecognizedLine } from './recognition/line-recognizer.ts';
 import { recognizeLines } from './recognition/recognize-lines.ts';
 import type { RecognizerSet } from './recognition/recognizer-set.ts';
+import { findVerticalLines } from './recognition/vertical-writing.ts';
 
 /** Concurrent requests alternate line by line, so a camera frame does not wait for a whole page. */
 const MAX_CONCURRENT_IMAGE_COUNT = 4;
@@ -19,7 +20,11 @@ const COLOR_SAMPLE_HEIGHT = 32;
 /** In line heights. */
 const MAX_COLOR_SAMPLE_LENGTH = 6;
 
-function createLayoutLine(image: RgbImage, { box, words }: RecognizedLine, outputScale: number): LayoutLine {
+function createLayoutLine(
+  image: RgbImage,
+  { box, words }: RecognizedLine,
+  outputScale: number,
+): Omit<LayoutLine, 'isVertical'> {
   const sampledFraction = Math.min(1, MAX_COLOR_SAMPLE_LENGTH / getAspectRatio(box));
   const sampleBox = sliceBox(box, (1 - sampledFraction) / 2, (1 + sampledFraction) / 2);
   const sampleWidth = Math.ceil(getAspectRatio(sampleBox) * COLOR_SAMPLE_HEIGHT);
@@ -38,9 +43,15 @@ export function createOcrPipeline(detectLines: LineDetector, recognizers: Recogn
     signal.throwIfAborted();
     const { image, originalSize } = await decodeImage(request.image);
     const reader = new LineReader(image, recognizers, signal);
-    const lines = await recognizeLines(reader, await detectLines(image, signal), request.source);
+    const lines = (await recognizeLines(reader, await detectLines(image, signal), request.source)).flatMap(
+      splitAtLeaders,
+    );
+    const verticalLines = await findVerticalLines(reader, lines);
     const outputScale = Math.max(originalSize.width, originalSize.height) / Math.max(image.width, image.height);
-    const layoutLines = lines.flatMap(splitAtLeaders).map((line) => createLayoutLine(image, line, outputScale));
+    const layoutLines = lines.map((line) => ({
+      ...createLayoutLine(image, line, outputScale),
+      isVertical: verticalLines.includes(line),
+    }));
     return { ...originalSize, textBlocks: groupTextBlocks(layoutLines) };
   }
 

@@ -1,6 +1,8 @@
 import { LANGUAGES, type ScriptCode } from '@translator-scanner/contracts';
 import { configureOcrProcess } from './configure-ocr-process.ts';
 import { loadPaddleLineDetector } from './detection/paddle-line-detector.ts';
+import { checkKnownAnswer } from './known-answers/check-known-answer.ts';
+import { warnAboutSkippedRecognizer, type DedicatedScript } from './ocr-manifest.ts';
 import { createOcrPipeline } from './ocr-pipeline.ts';
 import { loadPaddleLineRecognizer, type RecognizerPaths } from './recognition/paddle-line-recognizer.ts';
 import {
@@ -17,7 +19,7 @@ export interface OcrWorkerOptions {
   threadCount: number;
   detectorPath: string;
   recognizerPaths: RecognizerPaths;
-  scriptRecognizers: (RecognizerPaths & { script: ScriptCode })[];
+  scriptRecognizers: (RecognizerPaths & { script: DedicatedScript })[];
 }
 
 export async function createWorker({ threadCount, ...options }: OcrWorkerOptions): Promise<OcrWorker> {
@@ -28,8 +30,15 @@ export async function createWorker({ threadCount, ...options }: OcrWorkerOptions
     tesseract: createTesseractRecognizers(new TesseractPool(threadCount)),
     dedicated: [],
   };
+  await checkKnownAnswer('Latn', detectLines, recognizers.primary);
   for (const { script, ...paths } of options.scriptRecognizers) {
-    recognizers.dedicated.push({ script, recognizeLine: await loadPaddleLineRecognizer(paths, threadCount) });
+    try {
+      const recognizeLine = await loadPaddleLineRecognizer(paths, threadCount);
+      await checkKnownAnswer(script, detectLines, recognizeLine);
+      recognizers.dedicated.push({ script, recognizeLine });
+    } catch (error) {
+      warnAboutSkippedRecognizer(script, error);
+    }
   }
   const languages = LANGUAGES.filter(
     ({ code, script }) => PRIMARY_SCRIPTS.includes(script) || findLanguageRecognizer(recognizers, code),

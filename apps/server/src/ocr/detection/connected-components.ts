@@ -4,7 +4,6 @@ interface Component {
   /** The corners of each horizontal pixel run. */
   outlinePoints: Point[];
   meanProbability: number;
-  pixelCount: number;
 }
 
 /** Finds the 8-connected regions of a row-major map whose values exceed `threshold`, by scanline flood fill. */
@@ -36,7 +35,7 @@ export function findConnectedComponents(probabilities: Float32Array, width: numb
         }
       }
     }
-    components.push({ outlinePoints, meanProbability: probabilitySum / pixelCount, pixelCount });
+    components.push({ outlinePoints, meanProbability: probabilitySum / pixelCount });
   }
   return components;
 }

@@ -1,27 +1,41 @@
-import { expandBox, findMinimumAreaBox, getArea, getHeight, getWidth } from '../geometry.ts';
+import type { Point } from '@translator-scanner/contracts';
+import { expandBox, findMinimumAreaBox, getArea, getHeight, getThickness, getWidth } from '../geometry.ts';
 import { openImage } from '../image/rgb-image.ts';
 import { loadImageModel } from '../onnx-model.ts';
+import { detectCoarseToFine, type RegionDetector } from './coarse-to-fine.ts';
 import { findConnectedComponents } from './connected-components.ts';
 import type { LineDetector } from './line-detector.ts';
 
 const NORMALIZATION = { means: [0.485, 0.456, 0.406], standardDeviations: [0.229, 0.224, 0.225] };
-const MAX_PIXEL_COUNT = 900_000;
+const SIDE_LENGTH_MULTIPLE = 32;
+/** The model marks a shrunken kernel of each line; this factor of area / perimeter restores the line's extent. */
+const UNCLIP_RATIO = 1.4;
+
+function roundSideLength(length: number): number {
+  return Math.max(1, Math.round(length / SIDE_LENGTH_MULTIPLE)) * SIDE_LENGTH_MULTIPLE;
+}
 
 export async function loadPaddleLineDetector(modelPath: string, threadCount: number): Promise<LineDetector> {
   const runModel = await loadImageModel(modelPath, threadCount, NORMALIZATION);
-  return async (image) => {
-    const scale = Math.min(1, Math.sqrt(MAX_PIXEL_COUNT / (image.width * image.height)));
-    const width = Math.max(1, Math.round((image.width * scale) / 32)) * 32;
-    const height = Math.max(1, Math.round((image.height * scale) / 32)) * 32;
-    const data = await openImage(image).resize(width, height, { fit: 'fill' }).toBuffer();
-    const output = await runModel({ data, width, height });
-    return findConnectedComponents(output.data, width, 0.2)
-      .filter(({ meanProbability, pixelCount }) => meanProbability > 0.5 && pixelCount > 12)
-      .map(({ outlinePoints }) => {
-        const box = findMinimumAreaBox(
-          outlinePoints.map(([x, y]) => [(x * image.width) / width, (y * image.height) / height]),
-        );
-        return expandBox(box, (1.4 * getArea(box)) / (2 * (getWidth(box) + getHeight(box))));
+
+  const detectRegion: RegionDetector = async (image, region, scale) => {
+    const [width, height] = [roundSideLength(region.width * scale), roundSideLength(region.height * scale)];
+    const data = await openImage(image).extract(region).resize(width, height, { fit: 'fill' }).toBuffer();
+    const { data: probabilities } = await runModel({ data, width, height });
+    const convertToImagePoint = ([x, y]: Point): Point => [
+      region.left + (x * region.width) / width,
+      region.top + (y * region.height) / height,
+    ];
+    return (threshold) =>
+      findConnectedComponents(probabilities, width, threshold).map(({ outlinePoints, meanProbability }) => {
+        const kernel = findMinimumAreaBox(outlinePoints.map(convertToImagePoint));
+        return {
+          box: expandBox(kernel, (UNCLIP_RATIO * getArea(kernel)) / (2 * (getWidth(kernel) + getHeight(kernel)))),
+          kernelThickness: getThickness(kernel) * scale,
+          probability: meanProbability,
+        };
       });
   };
+
+  return (image, signal) => detectCoarseToFine(detectRegion, image, signal);
 }

@@ -4,8 +4,14 @@ import { estimateTextColors, projectPixels } from './text-colors.ts';
 /** Relative to the contrast of the whole crop. Keeps noise in a gap between words from being amplified. */
 const MIN_LOCAL_CONTRAST = 0.4;
 
+export interface GrayImage {
+  values: Uint8Array | Uint8ClampedArray;
+  width: number;
+  height: number;
+}
+
 /** Converts a line crop to dark gray values on white. The levels are local, which removes shadows along the line. */
-export function normalizeContrast(crop: RgbImage): Uint8ClampedArray {
+export function normalizeContrast(crop: RgbImage): GrayImage {
   const { width, height } = crop;
   const { text, background } = estimateTextColors(crop);
   const values = projectPixels(crop, text, background);
@@ -31,5 +37,5 @@ export function normalizeContrast(crop: RgbImage): Uint8ClampedArray {
     const gain = 255 / Math.max(MIN_LOCAL_CONTRAST, whiteLevel - blackLevel);
     for (let y = 0; y < height; y++) grayValues[y * width + x] = 255 + (values[y * width + x]! - whiteLevel) * gain;
   }
-  return grayValues;
+  return { values: grayValues, width, height };
 }

@@ -8,6 +8,7 @@ import {
   getCenter,
   getHeight,
   getWidth,
+  turnBox,
 } from '../geometry.ts';
 import { formatColor } from '../image/text-colors.ts';
 import { computeWeightedMedian, maxBy } from '../statistics.ts';
@@ -56,7 +57,11 @@ function createTextBlock(rows: Row[]): TextBlock {
     textColor: formatColor(colors.text),
     backgroundColor: formatColor(colors.background),
     lines: rows.flatMap(({ lines }) =>
-      lines.map(({ text, confidence, cornerPoints }) => ({ text, confidence, cornerPoints })),
+      lines.map(({ text, confidence, cornerPoints, isVertical }) => ({
+        text,
+        confidence,
+        cornerPoints: turnBox(cornerPoints, isVertical ? 3 : 0),
+      })),
     ),
   };
 }

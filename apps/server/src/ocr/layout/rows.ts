@@ -17,6 +17,8 @@ const MAX_HEIGHT_RATIO = 1.7;
 
 export interface LayoutLine extends TextLine {
   colors: TextColors;
+  /** True for a column of upright glyphs. During layout its `cornerPoints` run along the column, like a turned line. */
+  isVertical: boolean;
 }
 
 /** Lines that share a baseline and are read together. */

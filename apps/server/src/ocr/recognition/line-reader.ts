@@ -6,13 +6,13 @@ import type { RecognizerSet, ScriptRecognizer } from './recognizer-set.ts';
 /** Recognizes boxes of one image. Results are memoized, so lines read during script selection are not read again. */
 export class LineReader {
   readonly recognizers: RecognizerSet;
-  readonly #image: RgbImage;
+  readonly image: RgbImage;
   readonly #signal: AbortSignal;
   readonly #results = new Map<LineRecognizer, Map<string, RecognizedLine>>();
 
   constructor(image: RgbImage, recognizers: RecognizerSet, signal: AbortSignal) {
     this.recognizers = recognizers;
-    this.#image = image;
+    this.image = image;
     this.#signal = signal;
   }
 
@@ -22,7 +22,7 @@ export class LineReader {
     const recognizeLine = recognizer?.recognizeLine ?? this.recognizers.primary;
     const linesByBox = this.#results.get(recognizeLine) ?? new Map<string, RecognizedLine>();
     this.#results.set(recognizeLine, linesByBox);
-    const line = linesByBox.get(box.join()) ?? { box, words: await recognizeLine(this.#image, box) };
+    const line = linesByBox.get(box.join()) ?? { box, words: await recognizeLine(this.image, box) };
     linesByBox.set(box.join(), line);
     return line;
   }

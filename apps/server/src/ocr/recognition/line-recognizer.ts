@@ -2,6 +2,8 @@ import type { CornerPoints } from '@translator-scanner/contracts';
 import type { RgbImage } from '../image/rgb-image.ts';
 import { computeWeightedMean } from '../statistics.ts';
 
+const DECOMPOSED_THAI_SARA_AM = '\u0E4D\u0E32';
+
 export interface Word {
   text: string;
   /** From 0 to 1. */
@@ -25,7 +27,8 @@ export function joinWords(words: readonly Word[]): string {
   return words
     .map(({ text, hasLeadingSpace }, index) => (hasLeadingSpace && index > 0 ? ` ${text}` : text))
     .join('')
-    .normalize('NFC');
+    .normalize('NFC')
+    .replaceAll(DECOMPOSED_THAI_SARA_AM, '\u0E33');
 }
 
 export function computeConfidence(words: readonly Word[]): number {

@@ -7,7 +7,9 @@ import { computeConfidence, type RecognizedLine, type Word } from './line-recogn
 const MIN_SPAN_LENGTH = 1.2;
 const UNICODE_SCRIPTS: Partial<Record<ScriptCode, string>> = { Kore: 'Hang', Jpan: 'Hani', Hans: 'Hani', Hant: 'Hani' };
 
-export type Span = Pick<Word, 'start' | 'end'>;
+export const TRUSTED_SCORE = 0.92;
+
+type Span = Pick<Word, 'start' | 'end'>;
 
 /** Returns the parts of a line, left to right, that are long enough to hold a word and that no word covers. */
 export function findUncoveredSpans({ box, words }: RecognizedLine): Span[] {
@@ -23,6 +25,11 @@ export function findUncoveredSpans({ box, words }: RecognizedLine): Span[] {
 /** Confidence weighted by decoded width, from 0 to 1: a recognizer is confident about a line whose foreign part it skips. */
 export function scoreLine(line: RecognizedLine): number {
   return computeConfidence(line.words) * (1 - sumBy(findUncoveredSpans(line), ({ start, end }) => end - start));
+}
+
+/** Keeps the words that the primary recognizer is unlikely to have produced from another script. */
+export function selectTrustedWords({ box, words }: RecognizedLine): RecognizedLine {
+  return { box, words: words.filter(({ text, confidence }) => confidence >= TRUSTED_SCORE && text.length > 2) };
 }
 
 export function countScriptLetters(text: string, script: ScriptCode): number {

@@ -4,12 +4,9 @@ import { maxBy } from '../statistics.ts';
 import { isRightToLeftText } from '../text-direction.ts';
 import type { LineReader } from './line-reader.ts';
 import { joinWords, type RecognizedLine } from './line-recognizer.ts';
-import { countScriptLetters, findUncoveredSpans, scoreLine } from './line-score.ts';
+import { countScriptLetters, findUncoveredSpans, scoreLine, selectTrustedWords, TRUSTED_SCORE } from './line-score.ts';
 import { resemblesScript } from './lookalike-scripts.ts';
 import type { ScriptRecognizer } from './recognizer-set.ts';
-
-const TRUSTED_SCRIPT_CONFIDENCE = 0.8;
-const TRUSTED_PRIMARY_CONFIDENCE = 0.93;
 
 /** Keeps the words of `line` and reads the spans between them with `recognizer`. */
 async function fillUncoveredSpans(
@@ -43,16 +40,15 @@ export async function readMixedLine(
 ): Promise<RecognizedLine> {
   const scriptLine = await reader.readBox(box, recognizer);
   const hasScriptLetters = countScriptLetters(joinWords(scriptLine.words), recognizer.script) > 0;
-  if (hasScriptLetters && scoreLine(scriptLine) >= TRUSTED_SCRIPT_CONFIDENCE) return scriptLine;
+  if (hasScriptLetters && scoreLine(scriptLine) >= TRUSTED_SCORE) return scriptLine;
 
   const primaryLine = await reader.readBox(box);
   if (hasScriptLetters && resemblesScript(joinWords(primaryLine.words), recognizer.script)) return scriptLine;
-  if (scoreLine(primaryLine) >= TRUSTED_PRIMARY_CONFIDENCE) return primaryLine;
+  if (scoreLine(primaryLine) >= TRUSTED_SCORE) return primaryLine;
 
   const candidates = [scriptLine, primaryLine];
-  const words = primaryLine.words.filter(
-    ({ text, confidence }) => confidence >= TRUSTED_PRIMARY_CONFIDENCE && text.length > 2,
-  );
-  if (words.length > 0) candidates.push(await fillUncoveredSpans(reader, { box, words }, recognizer));
-  return maxBy(candidates, (line) => (line === primaryLine ? scoreLine(line) ** 3 : scoreLine(line)));
+  const trustedLine = selectTrustedWords(primaryLine);
+  if (trustedLine.words.length > 0) candidates.push(await fillUncoveredSpans(reader, trustedLine, recognizer));
+  // Squaring offsets the higher confidence that the primary recognizer has in its errors.
+  return maxBy(candidates, (line) => scoreLine(line) ** (line === primaryLine ? 2 : 1));
 }

@@ -15,8 +15,9 @@ const TALL_ASPECT_RATIO = 0.67;
 /** A box below this aspect ratio is too narrow for one upright glyph. */
 const MIN_GLYPH_ASPECT_RATIO = 0.35;
 const SUFFICIENT_SCORE = 0.9;
-const MIN_LINE_CONFIDENCE = 0.5;
-const MIN_SINGLE_GLYPH_CONFIDENCE = 0.85;
+const MIN_LINE_CONFIDENCE = 0.7;
+const MIN_SINGLE_GLYPH_CONFIDENCE = 0.9;
+const MAX_LINE_COUNT = 1000;
 const LINE_CONCURRENCY = 2;
 
 function isTall(box: CornerPoints): boolean {
@@ -62,7 +63,9 @@ export async function recognizeLines(
   detectedBoxes: CornerPoints[],
   source?: string,
 ): Promise<RecognizedLine[]> {
-  const boxes = alignWithDominantDirection(detectedBoxes).toSorted((left, right) => getArea(right) - getArea(left));
+  const boxes = alignWithDominantDirection(detectedBoxes)
+    .toSorted((left, right) => getArea(right) - getArea(left))
+    .slice(0, MAX_LINE_COUNT);
   const plan = await selectReadingPlan(
     reader,
     boxes.filter((box) => !isTall(box)),

@@ -1,11 +1,10 @@
-import { findLanguage, type ScriptCode } from '@translator-scanner/contracts';
+import { findLanguage } from '@translator-scanner/contracts';
 import type { LineRecognizer } from './line-recognizer.ts';
 import { createTesseractLineRecognizer } from './tesseract-line-recognizer.ts';
 import type { TesseractPool } from './tesseract-pool.ts';
 import { TESSERACT_PROFILES, type TesseractProfile } from './tesseract-profiles.ts';
 
-export interface ScriptRecognizer {
-  script: ScriptCode;
+export interface ScriptRecognizer extends Pick<TesseractProfile, 'script' | 'distinctiveLetterPattern'> {
   recognizeLine: LineRecognizer;
 }
 

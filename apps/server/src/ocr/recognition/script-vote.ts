@@ -1,19 +1,21 @@
 import type { CornerPoints } from '@translator-scanner/contracts';
-import { getAspectRatio, turnBox } from '../geometry.ts';
-import { maxBy } from '../statistics.ts';
+import { getAspectRatio, sliceBox, turnBox } from '../geometry.ts';
 import type { LineReader } from './line-reader.ts';
 import { joinWords } from './line-recognizer.ts';
 import { countScriptLetters, scoreLine } from './line-score.ts';
 import type { ScriptRecognizer } from './recognizer-set.ts';
 
-const DECISIVE_SCORE = 0.88;
-/** In line heights. A wrong recognizer is sometimes confident about a shorter sample. */
-const DECISIVE_SAMPLE_LENGTH = 3;
 /** About the highest score that a recognizer gives to text in another script. */
-const NEUTRAL_SCORE = 0.55;
+export const NEUTRAL_SCORE = 0.62;
 const MIN_LETTER_COUNT = 2;
-/** A candidate leaves the vote when its evidence is this far behind the leader's. */
-const ELIMINATION_MARGIN = 1.5;
+/** In line heights. */
+const MAX_SAMPLE_LENGTH = 7;
+const MAX_SAMPLE_COUNT = 3;
+/** Evidence is the score above neutral times the sample's length in line heights, summed over the samples. */
+const MIN_EVIDENCE = 0.35;
+const DECISIVE_EVIDENCE = 1.2;
+/** After each sample, the better half of the candidates stays in the vote. */
+const SURVIVOR_SHARE = 0.5;
 
 /** A hypothesis about the text of an image. */
 export interface ReadingPlan {
@@ -28,31 +30,37 @@ export function orientBox(box: CornerPoints, { isUpsideDown }: ReadingPlan): Cor
 
 export async function scorePlan(reader: LineReader, plan: ReadingPlan, box: CornerPoints): Promise<number> {
   const line = await reader.readBox(orientBox(box, plan), plan.recognizer);
-  if (!plan.recognizer) return scoreLine(line) ** 3;
+  if (!plan.recognizer) return scoreLine(line) ** 2;
   const text = joinWords(line.words).replaceAll(' ', '');
+  if (plan.recognizer.distinctiveLetterPattern?.test(text) === false) return 0;
   const letterCount = countScriptLetters(text, plan.recognizer.script);
   return letterCount < MIN_LETTER_COUNT ? 0 : scoreLine(line) * Math.min(1, (1.5 * letterCount) / text.length);
 }
 
-/** Returns the plan that reads `samples` best. `evidence` is its score above neutral times the length read. */
+function splitIntoSamples(box: CornerPoints): CornerPoints[] {
+  const sampleCount = Math.ceil(getAspectRatio(box) / MAX_SAMPLE_LENGTH);
+  return Array.from({ length: sampleCount }, (_, index) =>
+    sliceBox(box, index / sampleCount, (index + 1) / sampleCount),
+  );
+}
+
+/** Returns the plan that reads the start of `boxes` best, or undefined when none reads it. */
 export async function runVote(
   reader: LineReader,
   plans: ReadingPlan[],
-  samples: CornerPoints[],
-): Promise<{ plan: ReadingPlan; evidence: number }> {
-  let candidates = plans.map((plan) => ({ plan, evidence: 0 }));
-  for (const sample of samples) {
-    const sampleLength = getAspectRatio(sample);
+  boxes: CornerPoints[],
+): Promise<ReadingPlan | undefined> {
+  let candidates = plans.map((plan) => ({ plan, evidence: 0, scoreSum: 0 }));
+  for (const sample of boxes.flatMap(splitIntoSamples).slice(0, MAX_SAMPLE_COUNT)) {
     for (const candidate of candidates) {
       const score = await scorePlan(reader, candidate.plan, sample);
-      if (score >= DECISIVE_SCORE && sampleLength >= DECISIVE_SAMPLE_LENGTH)
-        return { ...candidate, evidence: Infinity };
-      candidate.evidence += Math.max(0, score - NEUTRAL_SCORE) * sampleLength;
+      candidate.scoreSum += score;
+      candidate.evidence += Math.max(0, score - NEUTRAL_SCORE) * getAspectRatio(sample);
+      if (candidate.evidence >= DECISIVE_EVIDENCE) return candidate.plan;
     }
-    candidates.sort((left, right) => right.evidence - left.evidence);
-    const minEvidence = candidates[0]!.evidence - ELIMINATION_MARGIN;
-    candidates = candidates.filter(({ evidence }) => evidence > minEvidence);
-    if (candidates.length === 1 && minEvidence > 0) break;
+    candidates = candidates
+      .sort((left, right) => right.evidence - left.evidence || right.scoreSum - left.scoreSum)
+      .slice(0, Math.ceil(candidates.length * SURVIVOR_SHARE));
   }
-  return maxBy(candidates, ({ evidence }) => evidence);
+  return candidates.find(({ evidence }) => evidence >= MIN_EVIDENCE)?.plan;
 }

@@ -1,111 +1,103 @@
 import type { CornerPoints } from '@translator-scanner/contracts';
-import { getArea, getAspectRatio, getHeight, sliceBox } from '../geometry.ts';
-import { maxBy, sumBy } from '../statistics.ts';
+import { getArea, getAspectRatio, getHeight, getWidth, sliceBox } from '../geometry.ts';
+import { sumBy } from '../statistics.ts';
 import type { LineReader } from './line-reader.ts';
 import { joinWords, type RecognizedLine } from './line-recognizer.ts';
-import { findUncoveredSpans, scoreLine } from './line-score.ts';
+import { findUncoveredSpans, scoreLine, selectTrustedWords } from './line-score.ts';
 import { resemblesScript } from './lookalike-scripts.ts';
 import { findLanguageRecognizer, type ScriptRecognizer } from './recognizer-set.ts';
-import { runVote, scorePlan, type ReadingPlan } from './script-vote.ts';
+import { refinePlan } from './refine-plan.ts';
+import { orientBox, runVote, scorePlan, type ReadingPlan } from './script-vote.ts';
 
-const LEGIBLE_CONFIDENCE = 0.9;
+const LEGIBLE_SCORE = 0.8;
+const MIN_LOOKALIKE_SCORE = 0.85;
 /** In pixels. Smaller text is illegible in any script, so it says nothing about the script. */
 const MIN_SAMPLE_HEIGHT = 16;
-/** Lengths are in line heights. */
-const MAX_SAMPLE_LENGTH = 9;
-const SUFFICIENT_ILLEGIBLE_LENGTH = 20;
-const MAX_SAMPLE_COUNT = 3;
-/** The share of the text area below which illegible or lookalike text does not start a vote. */
-const MIN_AREA_SHARE = 0.1;
-const MIN_UPSIDE_DOWN_AREA_SHARE = 0.6;
-const MIN_EVIDENCE = 0.5;
-const MIN_LOOKALIKE_SCORE = 0.75;
-const VARIANT_SCORE_MARGIN = 0.03;
-const MAX_VARIANT_LINE_COUNT = 5;
+/** In line heights. */
+const SUFFICIENT_PROBE_LENGTH = 12;
+/** Shares of the probed text area. */
+const MINOR_AREA_SHARE = 0.1;
+const DOMINANT_AREA_SHARE = 0.7;
+/** Relative to the image's long side. Shorter illegible text beside legible text is usually a logo or distant. */
+const MIN_ILLEGIBLE_WIDTH = 0.1;
 const DEFAULT_PLAN: ReadingPlan = { isUpsideDown: false };
 
 function findIllegibleBoxes(line: RecognizedLine): CornerPoints[] {
-  if (scoreLine(line) >= LEGIBLE_CONFIDENCE || getHeight(line.box) < MIN_SAMPLE_HEIGHT) return [];
-  const words = line.words.filter(({ text, confidence }) => confidence >= LEGIBLE_CONFIDENCE && text.length > 2);
-  return findUncoveredSpans({ ...line, words }).map(({ start, end }) => sliceBox(line.box, start, end));
-}
-
-function createSamples(boxes: CornerPoints[]): CornerPoints[] {
-  return boxes
-    .flatMap((box) => {
-      const partCount = Math.ceil(getAspectRatio(box) / MAX_SAMPLE_LENGTH);
-      return Array.from({ length: partCount }, (_, index) => sliceBox(box, index / partCount, (index + 1) / partCount));
-    })
-    .slice(0, MAX_SAMPLE_COUNT);
+  if (scoreLine(line) >= LEGIBLE_SCORE || getHeight(line.box) < MIN_SAMPLE_HEIGHT) return [];
+  return findUncoveredSpans(selectTrustedWords(line)).map(({ start, end }) => sliceBox(line.box, start, end));
 }
 
 /** Runs the primary recognizer until the text that it cannot read is enough for a vote. */
 async function probeLines(reader: LineReader, boxes: CornerPoints[]): Promise<RecognizedLine[]> {
   const lines: RecognizedLine[] = [];
-  let illegibleLength = 0;
+  const doubtfulBoxes: CornerPoints[] = [];
   for (const box of boxes) {
     const line = await reader.readBox(box);
     lines.push(line);
-    illegibleLength += sumBy(findIllegibleBoxes(line), getAspectRatio);
-    if (resemblesScript(joinWords(line.words), 'Latn')) illegibleLength += getAspectRatio(box);
-    if (illegibleLength >= SUFFICIENT_ILLEGIBLE_LENGTH) break;
+    doubtfulBoxes.push(...(resemblesScript(joinWords(line.words), 'Latn') ? [box] : findIllegibleBoxes(line)));
+    const isLongEnough = sumBy(doubtfulBoxes, getAspectRatio) >= SUFFICIENT_PROBE_LENGTH;
+    if (isLongEnough && getAreaShare(doubtfulBoxes, lines) >= 2 * MINOR_AREA_SHARE) break;
   }
   return lines;
+}
+
+function getAreaShare(boxes: CornerPoints[], lines: RecognizedLine[]): number {
+  return sumBy(boxes, getArea) / sumBy(lines, ({ box }) => getArea(box));
+}
+
+async function findLookalikePlan(
+  reader: LineReader,
+  lines: RecognizedLine[],
+  plans: Required<ReadingPlan>[],
+): Promise<ReadingPlan | undefined> {
+  let [bestPlan, bestScore]: [ReadingPlan | undefined, number] = [undefined, MIN_LOOKALIKE_SCORE];
+  for (const plan of plans) {
+    const boxes = lines
+      .filter(({ words }) => resemblesScript(joinWords(words), plan.recognizer.script))
+      .map(({ box }) => box);
+    if (getAreaShare(boxes, lines) < MINOR_AREA_SHARE) continue;
+    for (const box of boxes.slice(0, 2)) {
+      const score = await scorePlan(reader, plan, box);
+      if (score > bestScore) [bestPlan, bestScore] = [plan, score];
+    }
+  }
+  return bestPlan;
 }
 
 async function selectAmongScripts(
   reader: LineReader,
   boxes: CornerPoints[],
   recognizers: ScriptRecognizer[],
+  isOrientationKnown = false,
 ): Promise<ReadingPlan> {
   const lines = await probeLines(reader, boxes);
-  const getAreaShare = (subset: CornerPoints[]): number =>
-    sumBy(subset, getArea) / sumBy(lines, ({ box }) => getArea(box));
   const uprightPlans = recognizers.map((recognizer) => ({ recognizer, isUpsideDown: false }));
-
-  for (const plan of uprightPlans) {
-    const lookalikeBoxes = lines
-      .filter(({ words }) => resemblesScript(joinWords(words), plan.recognizer.script))
-      .map(({ box }) => box);
-    if (getAreaShare(lookalikeBoxes) < MIN_AREA_SHARE) continue;
-    if ((await scorePlan(reader, plan, lookalikeBoxes[0]!)) >= MIN_LOOKALIKE_SCORE) return plan;
-  }
+  const lookalikePlan = await findLookalikePlan(reader, lines, uprightPlans);
+  if (lookalikePlan) return lookalikePlan;
 
   const illegibleBoxes = lines.flatMap(findIllegibleBoxes);
-  const illegibleShare = getAreaShare(illegibleBoxes);
-  const plans: ReadingPlan[] = uprightPlans.filter(({ recognizer }) => recognizer.script !== 'Latn');
-  if (illegibleShare >= MIN_UPSIDE_DOWN_AREA_SHARE) {
-    plans.push(...uprightPlans.map((plan) => ({ ...plan, isUpsideDown: true })));
-    plans.unshift({ isUpsideDown: true });
-  }
-  if (illegibleShare < MIN_AREA_SHARE || plans.length === 0) return DEFAULT_PLAN;
-  const { plan, evidence } = await runVote(reader, plans, createSamples(illegibleBoxes));
-  return evidence >= MIN_EVIDENCE ? plan : DEFAULT_PLAN;
-}
+  const illegibleShare = getAreaShare(illegibleBoxes, lines);
+  const illegibleWidth = sumBy(lines, (line) => (1 - scoreLine(line)) * sumBy(findIllegibleBoxes(line), getWidth));
+  const isWide = illegibleWidth >= MIN_ILLEGIBLE_WIDTH * Math.max(reader.image.width, reader.image.height);
+  if (illegibleShare < (isWide ? MINOR_AREA_SHARE : DOMINANT_AREA_SHARE)) return DEFAULT_PLAN;
 
-/** Replaces the vote's model by the script's dedicated recognizer, or by the model of a language that fits better. */
-async function refinePlan(reader: LineReader, plan: ReadingPlan, boxes: CornerPoints[]): Promise<ReadingPlan> {
-  const hasSameScript = ({ script }: ScriptRecognizer): boolean => script === plan.recognizer?.script;
-  const dedicatedRecognizer = reader.recognizers.dedicated.find(hasSameScript);
-  if (dedicatedRecognizer) return { ...plan, recognizer: dedicatedRecognizer };
-  const variants = reader.recognizers.tesseract.filter(
-    (variant) => variant.automaticRole === 'variant' && hasSameScript(variant),
-  );
-  if (variants.length === 0) return plan;
-
-  const doubtfulBoxes: CornerPoints[] = [];
-  for (const box of boxes.slice(0, MAX_VARIANT_LINE_COUNT)) {
-    if (sumBy(doubtfulBoxes, getAspectRatio) >= SUFFICIENT_ILLEGIBLE_LENGTH) break;
-    const score = await scorePlan(reader, plan, box);
-    if (score > 0.4 && score < 0.93) doubtfulBoxes.push(box);
-  }
-  const candidates = [];
-  for (const candidatePlan of [plan, ...variants.map((recognizer) => ({ ...plan, recognizer }))]) {
-    let score = candidatePlan === plan ? VARIANT_SCORE_MARGIN : 0;
-    for (const box of doubtfulBoxes) score += (await scorePlan(reader, candidatePlan, box)) / doubtfulBoxes.length;
-    candidates.push({ plan: candidatePlan, score });
-  }
-  return maxBy(candidates, ({ score }) => score).plan;
+  const scriptPlans = uprightPlans.filter(({ recognizer }) => recognizer.script !== 'Latn');
+  const plans =
+    isOrientationKnown || illegibleShare < DOMINANT_AREA_SHARE
+      ? scriptPlans
+      : [{ isUpsideDown: true }, ...uprightPlans, ...uprightPlans.map((plan) => ({ ...plan, isUpsideDown: true }))];
+  const plan = (await runVote(reader, plans, illegibleBoxes)) ?? DEFAULT_PLAN;
+  if (plan.recognizer || !plan.isUpsideDown) return plan;
+  // The primary recognizer has settled the orientation, but the text may still be a lookalike or bilingual.
+  return {
+    ...(await selectAmongScripts(
+      reader,
+      boxes.map((box) => orientBox(box, plan)),
+      recognizers,
+      true,
+    )),
+    isUpsideDown: true,
+  };
 }
 
 /** Selects the script recognizer and the orientation. `boxes` are ordered by decreasing area. */
@@ -114,12 +106,9 @@ export async function selectReadingPlan(
   boxes: CornerPoints[],
   source?: string,
 ): Promise<ReadingPlan> {
-  if (boxes.length === 0) return DEFAULT_PLAN;
-  if (!source) {
-    const voters = reader.recognizers.tesseract.filter(({ automaticRole }) => automaticRole === 'script');
-    return refinePlan(reader, await selectAmongScripts(reader, boxes, voters), boxes);
-  }
-  const recognizer = findLanguageRecognizer(reader.recognizers, source);
-  const { isUpsideDown } = await selectAmongScripts(reader, boxes, recognizer ? [recognizer] : []);
-  return { recognizer, isUpsideDown };
+  const recognizer = source ? findLanguageRecognizer(reader.recognizers, source) : undefined;
+  if (boxes.length === 0) return { ...DEFAULT_PLAN, recognizer };
+  if (source) return { ...(await selectAmongScripts(reader, boxes, recognizer ? [recognizer] : [])), recognizer };
+  const voters = reader.recognizers.tesseract.filter(({ automaticRole }) => automaticRole === 'script');
+  return refinePlan(reader, await selectAmongScripts(reader, boxes, voters), boxes);
 }

@@ -2,6 +2,7 @@ import Tesseract from 'tesseract.js';
 import { getAspectRatio } from '../geometry.ts';
 import { cropBox } from '../image/crop-box.ts';
 import { normalizeContrast } from '../image/normalize-contrast.ts';
+import { computeWeightedMean } from '../statistics.ts';
 import type { LineRecognizer, Word } from './line-recognizer.ts';
 import type { TesseractPool } from './tesseract-pool.ts';
 import type { TesseractProfile } from './tesseract-profiles.ts';
@@ -9,7 +10,16 @@ import type { TesseractProfile } from './tesseract-profiles.ts';
 const INPUT_HEIGHT = 48;
 const MIN_INPUT_WIDTH = 16;
 const MAX_INPUT_WIDTH = 4800;
-const DIRECTION_MARK_PATTERN = /[\u200E\u200F]/g;
+
+/** Tesseract reports about 99 + 5 ln p per symbol. Its word confidence reflects only the worst symbol. */
+function getProbability({ confidence }: Tesseract.Symbol): number {
+  return Math.min(1, Math.exp((confidence - 99) / 5));
+}
+
+/** Drops direction marks and word-final joiners, and restores Greek mu, which `ell` writes as the micro sign. */
+function normalizeCharacters(text: string): string {
+  return text.replace(/[\s\u200E\u200F]|\u200C(?!\p{L})/gu, '').replaceAll('\u00B5', '\u03BC');
+}
 
 function extractWords({ blocks, text }: Tesseract.Page, width: number): Word[] {
   let textOffset = 0;
@@ -21,8 +31,8 @@ function extractWords({ blocks, text }: Tesseract.Page, width: number): Word[] {
       const hasLeadingSpace = textOffset === 0 || /\s/.test(text.slice(textOffset, wordOffset));
       textOffset = Math.max(textOffset, wordOffset + word.text.length);
       return {
-        text: word.text.replace(DIRECTION_MARK_PATTERN, '').replaceAll('\u0E4D\u0E32', '\u0E33').trim(),
-        confidence: word.confidence / 100,
+        text: normalizeCharacters(word.text),
+        confidence: computeWeightedMean(word.symbols, getProbability, () => 1),
         start: word.bbox.x0 / width,
         end: word.bbox.x1 / width,
         hasLeadingSpace,
@@ -44,10 +54,8 @@ export function createTesseractLineRecognizer(
   };
   return async (image, box) => {
     const width = Math.min(MAX_INPUT_WIDTH, Math.max(MIN_INPUT_WIDTH, Math.round(getAspectRatio(box) * INPUT_HEIGHT)));
-    const values = normalizeContrast(cropBox(image, box, width, INPUT_HEIGHT));
-    const page = await pool.recognizeImage(model, { values, width, height: INPUT_HEIGHT }, parameters, {
-      blocks: true,
-    });
+    const input = normalizeContrast(cropBox(image, box, width, INPUT_HEIGHT));
+    const page = await pool.recognizeImage(model, input, parameters, { blocks: true });
     return extractWords(page, width);
   };
 }

@@ -3,17 +3,12 @@ import { dirname } from 'node:path';
 import { LRUCache } from 'lru-cache';
 import PQueue from 'p-queue';
 import Tesseract from 'tesseract.js';
+import type { GrayImage } from '../image/normalize-contrast.ts';
 
 /** Holds every model of the script vote plus a few language variants. */
 const MAX_WORKER_COUNT = 14;
 const IDLE_TIMEOUT_MS = 10 * 60_000;
 const MAX_CONCURRENCY = 4;
-
-interface GrayImage {
-  values: Uint8Array | Uint8ClampedArray;
-  width: number;
-  height: number;
-}
 
 function startWorker(model: string): Promise<Tesseract.Worker> {
   const dataPath = createRequire(import.meta.url).resolve(

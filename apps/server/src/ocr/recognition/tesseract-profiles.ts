@@ -10,6 +10,8 @@ export interface TesseractProfile {
   automaticRole?: 'script' | 'variant';
   /** Letters that the model knows and `languages` do not use. */
   excludedLetters?: string;
+  /** The model is selected automatically only when its output has such a letter. */
+  distinctiveLetterPattern?: RegExp;
 }
 
 const POLYTONIC_LETTERS = String.fromCodePoint(...Array.from({ length: 0xfd }, (_, index) => 0x1f00 + index)).replace(
@@ -29,13 +31,25 @@ export const TESSERACT_PROFILES: readonly TesseractProfile[] = [
   { model: 'ben', script: 'Beng', languages: ['bn'], automaticRole: 'script' },
   { model: 'tam', script: 'Taml', languages: ['ta'], automaticRole: 'script' },
   { model: 'tha', script: 'Thai', languages: ['th'], automaticRole: 'script' },
-  { model: 'vie', script: 'Latn', languages: ['vi'], automaticRole: 'script' },
-  { model: 'ukr', script: 'Cyrl', languages: ['uk'], automaticRole: 'variant' },
-  { model: 'srp', script: 'Cyrl', languages: ['sr'], automaticRole: 'variant' },
-  { model: 'kaz', script: 'Cyrl', languages: ['kk'], automaticRole: 'variant' },
-  { model: 'fas', script: 'Arab', languages: ['fa'], automaticRole: 'variant' },
-  { model: 'urd', script: 'Arab', languages: ['ur'], automaticRole: 'variant' },
-  { model: 'mar', script: 'Deva', languages: ['mr'], automaticRole: 'variant' },
+  { model: 'vie', script: 'Latn', languages: ['vi'], automaticRole: 'script', distinctiveLetterPattern: /[ơưẠ-ỹ]/iu },
+  { model: 'ukr', script: 'Cyrl', languages: ['uk'], automaticRole: 'variant', distinctiveLetterPattern: /[іїєґ]/iu },
+  { model: 'srp', script: 'Cyrl', languages: ['sr'], automaticRole: 'variant', distinctiveLetterPattern: /[јљњћђџ]/iu },
+  {
+    model: 'kaz',
+    script: 'Cyrl',
+    languages: ['kk'],
+    automaticRole: 'variant',
+    distinctiveLetterPattern: /[әғқңөұүһ]/iu,
+  },
+  { model: 'fas', script: 'Arab', languages: ['fa'], automaticRole: 'variant', distinctiveLetterPattern: /[پچژگ]/iu },
+  { model: 'urd', script: 'Arab', languages: ['ur'], automaticRole: 'variant', distinctiveLetterPattern: /[ٹڈڑںے]/iu },
+  {
+    model: 'mar',
+    script: 'Deva',
+    languages: ['mr'],
+    automaticRole: 'variant',
+    distinctiveLetterPattern: /[\u0933\u0945\u0949]/iu,
+  },
   { model: 'amh', script: 'Ethi', languages: ['am'] },
   { model: 'asm', script: 'Beng', languages: ['as'] },
   { model: 'bel', script: 'Cyrl', languages: ['be'] },
