@@ -31,7 +31,7 @@ globalThis.appDependencies = {
     },
   }),
   ...(process.env.EXPO_PUBLIC_FAKE_SERVICES ? FAKE_SERVICES : {}),
-  sqlDatabase: createBrowserSqlDatabase(),
+  sqlDatabase: createBrowserSqlDatabase(browserFileStore),
   fileStore: browserFileStore,
   shareService: browserShareService,
   pdfPrinter: createBrowserPdfPrinter(pdfPrinter),

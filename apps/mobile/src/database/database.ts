@@ -8,7 +8,7 @@ import {
   type Driver,
 } from 'kysely';
 import type { FileStore } from '../platform/file-store';
-import type { SqlDatabase, SqlValue } from '../platform/sql-database';
+import type { SqlConnection, SqlValue } from '../platform/sql-database';
 import type { BarcodeTables } from './tables/barcode-tables';
 import type { DocumentTables } from './tables/document-tables';
 import type { PriceTables } from './tables/price-tables';
@@ -31,14 +31,14 @@ export interface AppStorage {
 }
 
 // Kysely serializes access to the single connection, so no query runs inside another caller's transaction.
-function createDriver(sqlDatabase: SqlDatabase): Driver {
+function createDriver(sqlConnection: SqlConnection): Driver {
   const connection: DatabaseConnection = {
     async executeQuery<Row>({ sql, parameters }: CompiledQuery) {
-      const { rows, changedRowCount } = await sqlDatabase.executeStatement(sql, parameters as SqlValue[]);
+      const { rows, changedRowCount } = await sqlConnection.executeStatement(sql, parameters as SqlValue[]);
       return { rows: rows as Row[], numAffectedRows: BigInt(changedRowCount) };
     },
     streamQuery() {
-      throw new Error('SqlDatabase does not support streaming');
+      throw new Error('SqlConnection does not support streaming');
     },
   };
   const executeSql = async (sql: string): Promise<void> => void (await connection.executeQuery(CompiledQuery.raw(sql)));
@@ -54,11 +54,11 @@ function createDriver(sqlDatabase: SqlDatabase): Driver {
   };
 }
 
-export function createDatabase(sqlDatabase: SqlDatabase): Database {
+export function createDatabase(sqlConnection: SqlConnection): Database {
   return new Kysely({
     dialect: {
       createAdapter: () => new SqliteAdapter(),
-      createDriver: () => createDriver(sqlDatabase),
+      createDriver: () => createDriver(sqlConnection),
       createIntrospector: (database) => new SqliteIntrospector(database),
       createQueryCompiler: () => new SqliteQueryCompiler(),
     },

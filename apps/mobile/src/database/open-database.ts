@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import type { SqlDatabase } from '../platform/sql-database';
+import type { SqlConnection } from '../platform/sql-database';
 import { createDatabase, type Database } from './database';
 import { MIGRATIONS } from './migrations';
 
@@ -7,11 +7,15 @@ export class NewerDatabaseError extends Error {
   override readonly name = 'NewerDatabaseError';
 }
 
-/** Configures the connection and applies pending migrations. A newer or unreadable database is left unchanged. */
-export async function openDatabase(sqlDatabase: SqlDatabase, migrations = MIGRATIONS): Promise<Database> {
-  const database = createDatabase(sqlDatabase);
+export async function readSchemaVersion(database: Database): Promise<number> {
   const { rows } = await sql<{ user_version: number }>`PRAGMA user_version`.execute(database);
-  const storedVersion = rows[0]?.user_version ?? 0;
+  return rows[0]?.user_version ?? 0;
+}
+
+/** Configures the connection and applies pending migrations. A newer or unreadable database is left unchanged. */
+export async function openDatabase(sqlConnection: SqlConnection, migrations = MIGRATIONS): Promise<Database> {
+  const database = createDatabase(sqlConnection);
+  const storedVersion = await readSchemaVersion(database);
   if (storedVersion > migrations.length) {
     throw new NewerDatabaseError(
       `Database version ${storedVersion} exceeds the supported version ${migrations.length}`,
@@ -19,7 +23,8 @@ export async function openDatabase(sqlDatabase: SqlDatabase, migrations = MIGRAT
   }
   // Reading the schema detects a corrupt file before anything is written to it.
   await sql`SELECT count(*) FROM sqlite_master`.execute(database);
-  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON']) {
+  // Older Android versions give SQLite no directory for temporary files, which large statements need.
+  for (const pragma of ['journal_mode = WAL', 'synchronous = FULL', 'foreign_keys = ON', 'temp_store = MEMORY']) {
     await sql.raw(`PRAGMA ${pragma}`).execute(database);
   }
   for (const [offset, statements] of migrations.slice(storedVersion).entries()) {

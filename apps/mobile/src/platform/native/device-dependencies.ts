@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { Paths } from 'expo-file-system';
 import { AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY, getItemAsync, setItemAsync } from 'expo-secure-store';
 import { Linking } from 'react-native';
 import { createHttpServices } from '../../api/http-services';
@@ -28,7 +29,7 @@ function getDefaultServerUrl(): string {
 export function createDeviceDependencies(): AppDependencies {
   return {
     ...createHttpServices({ secretStore, defaultServerUrl: getDefaultServerUrl(), isHttpsRequired: !__DEV__ }),
-    sqlDatabase: createNativeSqlDatabase(),
+    sqlDatabase: createNativeSqlDatabase(decodeURIComponent(new URL(Paths.document.uri).pathname)),
     fileStore: nativeFileStore,
     shareService: nativeShareService,
     pdfPrinter: nativePdfPrinter,

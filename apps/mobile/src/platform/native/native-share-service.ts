@@ -13,4 +13,5 @@ export const nativeShareService: ShareService = {
     await file.write(content);
     await shareAsync(file.uri, { mimeType });
   },
+  shareStoredFile: async (path, mimeType) => shareAsync(new File(Paths.document, path).uri, { mimeType }),
 };

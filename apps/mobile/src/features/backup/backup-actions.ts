@@ -1,0 +1,54 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { createBackup, type CreatedBackup } from '../../database/backup/create-backup';
+import { restoreBackup, type RestoreOptions } from '../../database/backup/restore-backup';
+import { deleteTemporaryBackupFiles, type BackupStorage } from '../../database/backup/staging';
+import type { TaskOptions } from '../../domain/price-import/time-slicer';
+import type { RangeReader } from '../../platform/file-store';
+import type { ShareService } from '../../platform/share-service';
+
+/** On Android, the receiving app may read the archive after the share sheet has closed. */
+const ARCHIVE_RETENTION_MS = 10 * 60_000;
+
+let deletionTimer: ReturnType<typeof setTimeout> | undefined;
+
+function createArchiveName(date: Date): string {
+  const localTime = new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString();
+  return `translator-scanner-${localTime.slice(0, 16).replace('T', '-').replace(':', '')}.zip`;
+}
+
+export async function shareBackup(
+  storage: BackupStorage,
+  shareService: ShareService,
+  options: TaskOptions,
+): Promise<CreatedBackup> {
+  clearTimeout(deletionTimer);
+  const backup = await createBackup(storage, { ...options, fileName: createArchiveName(new Date()) });
+  try {
+    await shareService.shareStoredFile(backup.archivePath, 'application/zip');
+  } catch (error) {
+    await deleteTemporaryBackupFiles(storage);
+    throw error;
+  }
+  deletionTimer = setTimeout(() => void deleteTemporaryBackupFiles(storage), ARCHIVE_RETENTION_MS);
+  return backup;
+}
+
+/** Returns undefined on cancellation. Every file type can be picked, because providers disagree on the type of a ZIP file. */
+export async function pickArchiveUri(): Promise<string | undefined> {
+  // Android would make the copy on its main thread, and iOS returns a copy in any case.
+  return (await getDocumentAsync({ copyToCacheDirectory: false, base64: false })).assets?.[0]?.uri;
+}
+
+export async function restorePickedArchive(
+  storage: BackupStorage,
+  uri: string,
+  options: RestoreOptions,
+): Promise<boolean> {
+  let reader: RangeReader | undefined;
+  try {
+    reader = await storage.fileStore.openTemporaryReader(uri);
+    return await restoreBackup(storage, reader, options);
+  } finally {
+    await Promise.allSettled([reader?.close(), storage.fileStore.deleteTemporaryFile(uri)]);
+  }
+}
