@@ -34,6 +34,9 @@ export interface TranslationEngine extends Engine {
   translateSegment(request: SegmentRequest, signal: AbortSignal): Promise<SegmentResult>;
 }
 
+/** In code points. A request up to this length is served before longer ones. */
+export const MAX_SHORT_REQUEST_LENGTH = 200;
+
 /** The bound of a local engine's queue. The pipeline submits only a few segments of each request at a time. */
 export const MAX_PENDING_SEGMENT_COUNT = 128;
 

@@ -8,6 +8,7 @@ import {
 } from '@translator-scanner/contracts';
 import { ApiError } from '../api-error.ts';
 import type { ManagedEngine } from '../engines/managed-engine.ts';
+import { AdmissionControl } from './admission-control.ts';
 import type { LanguageDetector } from './language-detector.ts';
 import type { TranslationEngine } from './translation-engine.ts';
 import { runTranslationPipeline } from './translation-pipeline.ts';
@@ -31,6 +32,8 @@ export function createTranslationService(
   managedEngine: ManagedEngine<TranslationEngine>,
   languageDetector: LanguageDetector,
 ): TranslationService {
+  const admissionControl = new AdmissionControl();
+
   async function detectSource(request: TranslateRequest, { sourceLanguages }: TranslationEngine): Promise<string> {
     if (request.detected && findLanguage(request.detected)) return request.detected;
     const text = selectDetectionText(request);
@@ -59,10 +62,9 @@ export function createTranslationService(
       if (!isTranslatable || request.source === target) return { detected: source, translation: text };
 
       const isSourceHintRequired = isSourceSelected && (await isDetectedAsOtherLanguage(request));
-      const { text: translation, warnings } = await runTranslationPipeline(
-        engine,
-        { text, source, target, isSourceHintRequired, requestLength: countCodePoints(text) },
-        signal,
+      const requestLength = countCodePoints(text);
+      const { text: translation, warnings } = await admissionControl.runRequest(requestLength, () =>
+        runTranslationPipeline(engine, { text, source, target, isSourceHintRequired, requestLength }, signal),
       );
       return { detected: source, translation, ...(warnings.length > 0 && { warnings }) };
     },

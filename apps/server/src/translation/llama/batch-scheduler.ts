@@ -1,5 +1,5 @@
 import type { ControlledEvaluateInputItem, LlamaContextSequence, Token } from 'node-llama-cpp';
-import type { RETRY_SAMPLING } from '../translation-engine.ts';
+import { MAX_SHORT_REQUEST_LENGTH, type RETRY_SAMPLING } from '../translation-engine.ts';
 import type { InstructionCache } from './instruction-cache.ts';
 
 interface GenerationRequest {
@@ -23,7 +23,6 @@ interface Job extends GenerationRequest, PromiseWithResolvers<Token[]> {
 
 /** Jobs run in order of arrival time plus this delay: short requests go first, and long ones are not starved. */
 const DEADLINE_MS_PER_CODE_POINT = 10;
-const MAX_SHORT_REQUEST_LENGTH = 200;
 /** Bounds the duration of a step, and so the delay before a new short request or a cancellation takes effect. */
 const PROMPT_TOKENS_PER_STEP = 32;
 
