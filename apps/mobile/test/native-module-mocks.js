@@ -6,6 +6,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@shopify/react-native-skia', () => require('@shopify/react-native-skia/lib/commonjs/skia/types'));
 
+jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
 jest.mock('@op-engineering/op-sqlite', () => ({
   open() {
     const database = require('../../../dev/testing/test-storage').createNodeSqlDatabase();

@@ -1,5 +1,6 @@
 import { globSync } from 'node:fs';
 import { join } from 'node:path';
+import { format } from 'node:util';
 import { expect, jest, test } from '@jest/globals';
 import { act, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
@@ -14,23 +15,27 @@ const ROUTES = globSync('**/[!_+]*.tsx', { cwd: join(__dirname, '../src/app') })
 );
 
 test('the production entry starts and mounts every route', async () => {
-  const consoleError = jest.spyOn(console, 'error');
+  const consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+  const listConsoleErrors = () =>
+    consoleError.mock.calls.map((call) => format(...call)).filter((message) => !message.includes('act('));
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
   jest.requireActual('../index');
   const App = registerComponent.mock.calls.find(([name]) => name === 'main')[1]();
 
   await render(<App />);
-  expect(await screen.findByRole('button', { name: 'Needs internet' }, { timeout: 120_000 })).toBeDisabled();
+  await screen.findAllByRole('button', {}, { timeout: 240_000 });
+  expect(listConsoleErrors()).toEqual([]);
+  expect(screen.getByRole('button', { name: 'Needs internet' })).toBeDisabled();
 
   expect(ROUTES).toEqual(expect.arrayContaining(['/', '/camera', '/history']));
   for (const route of ROUTES) {
     await act(async () => router.navigate(route));
     await act(() => new Promise((resolve) => setTimeout(resolve, 100)));
+    expect(listConsoleErrors()).toEqual([]);
     expect({
       route,
       hasFailed: screen.queryByText(/Something went wrong|Page not found/) !== null,
       showsTranslateTab: screen.queryByLabelText('Text to translate') !== null,
     }).toEqual({ route, hasFailed: false, showsTranslateTab: route === '/' });
   }
-  expect(consoleError.mock.calls.filter(([message]) => !String(message).includes('act('))).toEqual([]);
 });

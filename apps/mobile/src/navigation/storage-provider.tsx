@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import DatabaseIcon from 'lucide-react-native/icons/database';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { deleteTemporaryBackupFiles } from '../database/backup/staging';
 import { NewerDatabaseError, openDatabase } from '../database/open-database';
 import { StorageContext } from '../database/storage-queries';
 import { getSettingsQuery } from '../database/use-setting';
@@ -17,6 +18,7 @@ export function StorageProvider({ children }: { children: ReactNode }): ReactNod
     queryKey: ['openStorage'],
     async queryFn({ client }) {
       const storage = { database: await openDatabase(sqlDatabase), fileStore };
+      await deleteTemporaryBackupFiles(storage);
       await client.fetchQuery({ ...getSettingsQuery(storage), gcTime: Infinity });
       return storage;
     },
