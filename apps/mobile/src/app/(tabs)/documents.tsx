@@ -1,1 +1,1 @@
-export { NotFoundScreen as default } from '../../navigation/error-screens';
+export { DocumentListScreen as default } from '../../features/documents/document-list-screen';

@@ -61,7 +61,7 @@ export function isValidOutline(corners: CornerPoints, minSideLength: number): bo
 }
 
 /** Returns the row-major 3×3 projective matrix that maps a rectangle of `size` onto `corners`. */
-export function computeHomography(corners: CornerPoints, { width, height }: Size): number[] {
+function computeHomography(corners: CornerPoints, { width, height }: Size): number[] {
   const [[x0, y0], [x1, y1], [x2, y2], [x3, y3]] = corners;
   const [skewX, skewY] = [x0 - x1 + x2 - x3, y0 - y1 + y2 - y3];
   const determinant = (x1 - x2) * (y3 - y2) - (x3 - x2) * (y1 - y2);
@@ -72,6 +72,21 @@ export function computeHomography(corners: CornerPoints, { width, height }: Size
     [(y1 - y0 + perspectiveX * y1) / width, (y3 - y0 + perspectiveY * y3) / height, y0],
     [perspectiveX / width, perspectiveY / height, 1],
   ].flat();
+}
+
+/** Returns the row-major 3×3 projective matrix that maps `corners` onto a rectangle of `size`. */
+export function computeFlatteningMatrix(corners: CornerPoints, size: Size): number[] {
+  const matrix = computeHomography(corners, size);
+  const getEntry = (row: number, column: number): number => matrix[3 * (row % 3) + (column % 3)]!;
+  // The adjugate equals the inverse up to a factor, which a projective matrix ignores.
+  const adjugate = matrix.map((_, index) => {
+    const [row, column] = [index % 3, Math.floor(index / 3)];
+    return (
+      getEntry(row + 1, column + 1) * getEntry(row + 2, column + 2) -
+      getEntry(row + 1, column + 2) * getEntry(row + 2, column + 1)
+    );
+  });
+  return adjugate.map((entry) => entry / adjugate[8]!);
 }
 
 /**

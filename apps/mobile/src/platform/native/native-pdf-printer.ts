@@ -4,7 +4,8 @@ import type { PdfPrinter } from '../pdf-printer';
 
 export const nativePdfPrinter: PdfPrinter = {
   async printHtml(html, pageSize) {
-    const file = new File((await printToFileAsync({ html, ...pageSize })).uri);
+    // Without `textZoom`, Android applies the system's font size setting to the printed text.
+    const file = new File((await printToFileAsync({ html, ...pageSize, textZoom: 100 })).uri);
     return file.bytes().finally(() => file.delete());
   },
 };

@@ -1,0 +1,1 @@
+export { PageOrderScreen as default } from '../../../features/documents/page-order-screen';

@@ -1,0 +1,1 @@
+export { PageViewerScreen as default } from '../../../features/page-editor/page-viewer-screen';

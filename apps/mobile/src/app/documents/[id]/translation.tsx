@@ -1,0 +1,1 @@
+export { DocumentTranslationScreen as default } from '../../../features/document-export/document-translation-screen';

@@ -1,0 +1,85 @@
+import {
+  AlphaType,
+  ColorType,
+  FilterMode,
+  MipmapMode,
+  Skia,
+  TileMode,
+  type SkColorFilter,
+  type SkImage,
+  type SkShader,
+} from '@shopify/react-native-skia';
+import type { CornerPoints } from '@translator-scanner/contracts';
+import type { Size } from '../../domain/overlay/geometry';
+import { computeFlatteningMatrix, getImageCorners, scaleToLongEdge } from '../../domain/pages/page-geometry';
+import type { RgbaImage } from '../../domain/pages/rgba-image';
+
+const PIXEL_FORMAT = { alphaType: AlphaType.Premul, colorType: ColorType.RGBA_8888 };
+
+export function getImageSize(image: SkImage): Size {
+  return { width: image.width(), height: image.height() };
+}
+
+/** Owns the Skia objects of one operation. Their pixels are outside the JavaScript heap, so they must be disposed. */
+export class SkiaScope {
+  readonly #resources: { dispose(): void }[] = [];
+
+  static async run<T>(operation: (scope: SkiaScope) => T | Promise<T>): Promise<T> {
+    const scope = new SkiaScope();
+    try {
+      return await operation(scope);
+    } finally {
+      scope.#resources.reverse().forEach((resource) => resource.dispose());
+    }
+  }
+
+  addResource<T extends { dispose(): void }>(resource: T | null): T {
+    if (!resource) throw new Error('Skia could not decode or allocate an image');
+    this.#resources.push(resource);
+    return resource;
+  }
+
+  decodeImage(bytes: Uint8Array): SkImage {
+    return this.addResource(Skia.Image.MakeImageFromEncoded(this.addResource(Skia.Data.fromBytes(bytes))));
+  }
+
+  createImage({ width, height, pixels }: RgbaImage): SkImage {
+    const data = this.addResource(Skia.Data.fromBytes(pixels));
+    return this.addResource(Skia.Image.MakeImage({ width, height, ...PIXEL_FORMAT }, data, 4 * width));
+  }
+
+  /** Returns a shader that maps the `corners` of `image` onto a rectangle of `size`. */
+  createWarpShader(image: SkImage, size: Size, corners: CornerPoints = getImageCorners(getImageSize(image))): SkShader {
+    const matrix = Skia.Matrix(computeFlatteningMatrix(corners, size));
+    return this.addResource(
+      image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None, matrix),
+    );
+  }
+
+  renderShader(shader: SkShader, { width, height }: Size, colorFilter: SkColorFilter | null = null): SkImage {
+    const surface = this.addResource(Skia.Surface.Make(width, height));
+    const paint = this.addResource(Skia.Paint());
+    paint.setShader(shader);
+    paint.setColorFilter(colorFilter);
+    surface.getCanvas().drawPaint(paint);
+    return this.addResource(surface.makeImageSnapshot());
+  }
+
+  /** Samples a mipmap, so that no source pixel is skipped. */
+  resizeImage(image: SkImage, longEdge: number): SkImage {
+    const { width, height } = scaleToLongEdge(getImageSize(image), longEdge);
+    const surface = this.addResource(Skia.Surface.Make(width, height));
+    const source = Skia.XYWHRect(0, 0, image.width(), image.height());
+    surface
+      .getCanvas()
+      .drawImageRectOptions(image, source, Skia.XYWHRect(0, 0, width, height), FilterMode.Linear, MipmapMode.Nearest);
+    return this.addResource(surface.makeImageSnapshot());
+  }
+}
+
+export function readPixels(image: SkImage): RgbaImage {
+  const size = getImageSize(image);
+  const pixels = image.readPixels(0, 0, { ...size, ...PIXEL_FORMAT });
+  if (!(pixels instanceof Uint8Array)) throw new Error(`Skia could not read ${size.width} × ${size.height} pixels`);
+  return { ...size, pixels };
+}

@@ -1,0 +1,80 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DOCUMENT_TABLES, finishCaptures, MAX_PAGE_COUNT } from '../../database/document-repository';
+import { addPage, retakePage, type Page } from '../../database/page-repository';
+import { invalidateTables, useStorage } from '../../database/storage-queries';
+import { formatDate } from '../../i18n/formatting';
+import { showToast } from '../../ui/toast';
+import { usePages, useReloadPages } from './page-queries';
+import { usePageRenderer } from './use-page-renderer';
+
+/** Returns at most `maxCount` temporary image URIs. */
+type PhotoSource = (maxCount: number) => Promise<string[]>;
+type CaptureView = { name: 'camera'; retakePageId?: string } | { name: 'review'; pageIndex: number };
+
+interface PageCapture {
+  pages: Page[];
+  view: CaptureView;
+  setView: (view: CaptureView) => void;
+  previewUri: string | undefined;
+  isBusy: boolean;
+  addPhotos: (source: PhotoSource) => void;
+}
+
+/** Stores each photo as a page as soon as it is taken. Reading starts when the screen closes, in whichever way. */
+export function usePageCapture(parameters: { documentId?: string; retakePageId?: string }): PageCapture {
+  const { t } = useTranslation();
+  const storage = useStorage();
+  const queryClient = useQueryClient();
+  const renderer = usePageRenderer();
+  const reloadPages = useReloadPages();
+  const [documentId, setDocumentId] = useState(parameters.documentId);
+  const [view, setView] = useState<CaptureView>({ name: 'camera', retakePageId: parameters.retakePageId });
+  const [previewIndex, setPreviewIndex] = useState(0);
+  const pages = usePages(documentId).data ?? [];
+
+  async function storePhotos(source: PhotoSource): Promise<void> {
+    const replacedPage = pages.find(({ id }) => view.name === 'camera' && id === view.retakePageId);
+    const maxCount = replacedPage ? 1 : MAX_PAGE_COUNT - pages.length;
+    const uris = await source(maxCount);
+    const title = t('documents.defaultTitle', { date: formatDate(new Date().toISOString()) });
+    let [id, pageIndex, failureCount] = [documentId, replacedPage?.index ?? pages.length, 0];
+    try {
+      for (const uri of uris.slice(0, maxCount)) {
+        setPreviewIndex(pageIndex);
+        const scan = await renderer.scanPhoto(uri).catch(() => void failureCount++);
+        if (!scan) continue;
+        const page = await (replacedPage
+          ? retakePage(storage, replacedPage.id, scan)
+          : addPage(storage, { id, title }, scan));
+        [id, pageIndex] = [page.documentId, page.index + 1];
+        await reloadPages(id);
+        setDocumentId(id);
+        setView({ name: 'review', pageIndex: page.index });
+      }
+    } finally {
+      renderer.clearPreview();
+      await Promise.allSettled(uris.map((uri) => storage.fileStore.deleteTemporaryFile(uri)));
+    }
+    if (failureCount > 0) showToast(t('pageEditor.unreadablePhotos', { count: failureCount }));
+    else if (uris.length > maxCount && !replacedPage)
+      showToast(t('pageEditor.photosOverLimit', { limit: MAX_PAGE_COUNT }));
+  }
+
+  // Mutations with one scope run in order, so a photo that is still being stored is included when the capture ends.
+  const options = {
+    scope: { id: 'pageCapture' },
+    onSettled: () => void invalidateTables(queryClient, DOCUMENT_TABLES),
+  };
+  const { mutate: addPhotos, isPending } = useMutation({ ...options, mutationFn: storePhotos });
+  const { mutate: finishCapture } = useMutation({ ...options, mutationFn: () => finishCaptures(storage) });
+  useEffect(() => () => finishCapture(), [finishCapture]);
+
+  const getVisibleView = (): CaptureView => {
+    if (renderer.previewUri) return { name: 'review', pageIndex: previewIndex };
+    if (view.name === 'camera') return view;
+    return pages.length > 0 ? { ...view, pageIndex: Math.min(view.pageIndex, pages.length - 1) } : { name: 'camera' };
+  };
+  return { pages, view: getVisibleView(), setView, previewUri: renderer.previewUri, isBusy: isPending, addPhotos };
+}
