@@ -1,5 +1,6 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
+import { ReadingQueue } from '../features/documents/reading-queue';
 import { useColors } from '../ui/theme';
 
 export function RootLayout(): ReactNode {
@@ -14,6 +15,7 @@ export function RootLayout(): ReactNode {
   return (
     <ThemeProvider value={theme}>
       <Stack screenOptions={{ headerShown: false }} />
+      <ReadingQueue />
     </ThemeProvider>
   );
 }
