@@ -1,10 +1,11 @@
 import type { CornerPoints } from '@translator-scanner/contracts';
 import { clampPoint, isValidOutline, measureDistance, measureSignedDistance } from '../page-geometry';
 import type { RgbaImage } from '../rgba-image';
-import { findEdgePixels, type EdgePixel } from './edge-map';
+import { findEdgePixels } from './edge-map';
+import { createExcludedPrintCheck } from './excluded-print';
 import { findLines, fitLine, getPosition, intersectLines, type Line } from './lines';
 import { forEachOutline, type Side } from './page-outlines';
-import { createSideLines, isImageBorder } from './page-sides';
+import { createSideLines, getWhiteness, isImageBorder } from './page-sides';
 
 /** The long edge, in pixels, of the image that `detectPageCorners` expects. */
 export const DETECTION_LONG_EDGE = 256;
@@ -13,10 +14,9 @@ const MIN_SCORE = 25;
 const MIN_AREA_FRACTION = 0.06;
 /** The score factor by the number of sides that lie outside the photo. */
 const BORDER_FACTORS = [1, 0.75, 0.6, 0, 0];
-/** An outline that is darker than its surroundings by more than this may be a figure on a page that fills the photo. */
+/** In 8-bit levels. A side that is darker inside than outside by more than this counts half. */
 const MAX_DARKNESS = 8;
-const MIN_PRINT_CONTRAST = 20;
-const MAX_EXCLUDED_PRINT_PIXELS = 60;
+const MIN_FAINT_OUTLINE_COVERAGE = 0.75;
 /** In pixels. Keeps a sliver of the desk out of the page. */
 const INSET = 0.4;
 
@@ -43,10 +43,10 @@ function measureArea([first, second, third, fourth]: CornerPoints): number {
 }
 
 /** The level of the whitest surface, ignoring highlights. */
-function measurePeakWhiteness({ pixels }: RgbaImage): number {
-  const stride = 4 * 23;
-  const levels = Uint8Array.from({ length: Math.ceil(pixels.length / stride) }, (_, index) =>
-    Math.min(pixels[index * stride]!, pixels[index * stride + 1]!, pixels[index * stride + 2]!),
+function measurePeakWhiteness(image: RgbaImage): number {
+  const stride = 23;
+  const levels = Uint8Array.from({ length: Math.ceil((image.width * image.height) / stride) }, (_, index) =>
+    getWhiteness(image, (index * stride) % image.width, (index * stride) / image.width),
   );
   return Math.max(1, levels.sort()[Math.floor(0.97 * levels.length)]!);
 }
@@ -62,19 +62,15 @@ function scoreOutline(sides: Side[], peakWhiteness: number): number {
   return score * BORDER_FACTORS[borderCount]! * (0.2 + 0.8 * whiteness * whiteness);
 }
 
-/** A wrong crop hides text, so a doubtful outline is accepted only when no print lies outside it. */
-function isPlausiblePage(sides: Side[], printPixels: EdgePixel[], { width, height }: RgbaImage): boolean {
-  const corners = getCorners(sides.map(({ line }) => line));
-  if (measureArea(corners) < MIN_AREA_FRACTION * width * height) return false;
+/** An outline that is not brighter than its surroundings must be nearly unbroken. */
+function isPlausiblePage(sides: Side[], { width, height }: RgbaImage): boolean {
+  if (measureArea(getCorners(sides.map(({ line }) => line))) < MIN_AREA_FRACTION * width * height) return false;
   const visibleSides = sides.filter(({ line }) => !isImageBorder(line));
   const brighterSides = visibleSides.filter((side) => side.innerWhiteness > side.outerWhiteness + 3);
-  if (2 * brighterSides.length > visibleSides.length) return true;
-  if (sides.some(({ coverage }) => coverage < 0.75)) return false;
-  let excludedCount = 0;
-  return !printPixels.some(({ x, y }) => {
-    if (sides.some(({ line }) => x * line.normalX + y * line.normalY < line.distance - 4)) excludedCount++;
-    return excludedCount > MAX_EXCLUDED_PRINT_PIXELS;
-  });
+  return (
+    2 * brighterSides.length > visibleSides.length ||
+    sides.every(({ coverage }) => coverage >= MIN_FAINT_OUTLINE_COVERAGE)
+  );
 }
 
 /** Fits each side to the edge pixels between its corners, and orders the result from the top left. */
@@ -98,7 +94,7 @@ function refineCorners(lines: Line[]): CornerPoints {
 /** Returns the corners of the page in `image`, clockwise from the top left, or undefined when it shows no outline. */
 export function detectPageCorners(image: RgbaImage): CornerPoints | undefined {
   const edgePixels = findEdgePixels(image);
-  const printPixels = edgePixels.filter(({ contrast }) => contrast >= MIN_PRINT_CONTRAST);
+  const excludesPrint = createExcludedPrintCheck(edgePixels, image);
   const lines = [
     ...findLines(edgePixels, image).flatMap((line) => createSideLines(line, image)),
     ...getBorderLines(image).map((line) => createSideLines(line, image)[0]),
@@ -107,7 +103,7 @@ export function detectPageCorners(image: RgbaImage): CornerPoints | undefined {
   let best: { score: number; sides?: Side[] } = { score: MIN_SCORE };
   forEachOutline(lines, image, (sides) => {
     const score = scoreOutline(sides, peakWhiteness);
-    if (score > best.score && isPlausiblePage(sides, printPixels, image)) best = { score, sides };
+    if (score > best.score && !sides.some(excludesPrint) && isPlausiblePage(sides, image)) best = { score, sides };
   });
   if (!best.sides) return undefined;
   const corners = refineCorners(best.sides.map(({ line }) => line)).map((corner) =>

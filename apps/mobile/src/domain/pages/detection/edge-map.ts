@@ -16,6 +16,7 @@ export interface EdgePixel {
   normalY: number;
   /** The local contrast in 8-bit levels. */
   contrast: number;
+  isThinLine: boolean;
   /** From 0 to 1: how clearly the edge separates two regions. */
   weight: number;
 }
@@ -94,7 +95,7 @@ export function findEdgePixels(image: RgbaImage): EdgePixel[] {
       step / (step + HALF_WEIGHT_CONTRAST),
       (THIN_LINE_WEIGHT * contrast) / (contrast + HALF_WEIGHT_CONTRAST),
     );
-    edgePixels.push({ x, y, normalX, normalY, contrast, weight });
+    edgePixels.push({ x, y, normalX, normalY, contrast, isThinLine: step < contrast / 2, weight });
   }
   return edgePixels;
 }

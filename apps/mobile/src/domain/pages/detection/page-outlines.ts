@@ -13,6 +13,9 @@ export interface Side extends SideMeasurement {
   line: SideLine;
   previousIndex: number;
   nextIndex: number;
+  /** Positions along `line`. */
+  start: number;
+  end: number;
 }
 
 function listSides(line: SideLine, lines: SideLine[], { width, height }: Size): Side[] {
@@ -32,7 +35,15 @@ function listSides(line: SideLine, lines: SideLine[], { width, height }: Size): 
     for (const end of ends) {
       const measurement = end.position - start.position >= minLength && measureSide(line, start.position, end.position);
       if (measurement)
-        sides.push(Object.assign(measurement, { line, previousIndex: start.index, nextIndex: end.index }));
+        sides.push(
+          Object.assign(measurement, {
+            line,
+            start: start.position,
+            end: end.position,
+            previousIndex: start.index,
+            nextIndex: end.index,
+          }),
+        );
     }
   }
   return sides;

@@ -24,7 +24,7 @@ export interface SideMeasurement {
   score: number;
   /** The fraction of the side that has an edge. */
   coverage: number;
-  /** The mean of the lowest color channel beside the line. */
+  /** Means beside the line. */
   innerWhiteness: number;
   outerWhiteness: number;
 }
@@ -34,20 +34,20 @@ function accumulate(values: Float32Array): Float32Array {
   return values;
 }
 
-function sampleWhiteness(
-  { width, height, pixels }: RgbaImage,
-  line: Line,
-  offset: number,
-  origin: number,
-): Float32Array {
+/** The lowest color channel, which is high only for a light, unsaturated surface. It is 0 outside the image. */
+export function getWhiteness({ width, height, pixels }: RgbaImage, x: number, y: number): number {
+  if (x < 0 || y < 0 || x >= width || y >= height) return 0;
+  const offset = 4 * ((y | 0) * width + (x | 0));
+  return Math.min(pixels[offset]!, pixels[offset + 1]!, pixels[offset + 2]!);
+}
+
+function sampleWhiteness(image: RgbaImage, line: Line, offset: number, origin: number): Float32Array {
   const { normalX, normalY } = line;
   const values = new Float32Array(2 * origin + 1);
   let x = (line.distance + offset) * normalX - origin * normalY;
   let y = (line.distance + offset) * normalY + origin * normalX;
   for (let index = 0; index < values.length; index++, x += normalY, y -= normalX) {
-    if (x < 0 || y < 0 || x >= width || y >= height) continue;
-    const pixelOffset = 4 * ((y | 0) * width + (x | 0));
-    values[index] = Math.min(pixels[pixelOffset]!, pixels[pixelOffset + 1]!, pixels[pixelOffset + 2]!);
+    if (x >= 0 && y >= 0) values[index] = getWhiteness(image, x, y);
   }
   return values;
 }
