@@ -1,4 +1,5 @@
 import { foldSearchText } from '../search-text';
+import type { Cell } from './worksheet';
 
 /**
  * `fallbackCode` is read where `code` is empty. `product` links a variant row to its product's row. `format` exists
@@ -45,10 +46,10 @@ const HEADER_PATTERNS = {
   retail:
     createPattern(`regular retail selling _sales_ verkauf _vk_ vente venta vend maloprodajna _mpc_ _pvp_ _ttc_ brutto gross
     _incl? satış jual _bán_ розн продаж بيع 售 売 판매`),
-  otherPrice:
-    createPattern(`cost purchase _buy einkauf _ek_ achat compra custo acquisto inkoop nabavna zakup alış _beli_ закуп
-    опт شراء 进 原価 仕入 wholesale supplier vendor compare pseudo _old_ _was_ _sale_ special promo discount posebn najniž sidren
-    bazna _per_ jedinicu grundpreis _net(to)?_ _ht_ _excl? group _date_ _list_name`),
+  cost: createPattern(`cost purchase _buy einkauf _ek_ achat compra custo acquisto inkoop nabavna zakup alış _beli_
+    закуп опт شراء 进 原価 仕入 supplier vendor`),
+  otherPrice: createPattern(`wholesale compare pseudo _old_ _was_ _sale_ special promo discount posebn najniž sidren
+    bazna _per_ jedinicu grundpreis _net(to)?_ _ht_ _excl? group _date_`),
   otherEntity:
     createPattern(`categor kategor brand marka vendor supplier lieferant manufacturer option attribute variation _seo_
     image download _tax _hs_ currency country format posebn`),
@@ -65,6 +66,8 @@ const HEADER_PATTERNS = {
 
 export type HeaderKeyword = keyof typeof HEADER_PATTERNS;
 
+const ESSENTIAL_KEYWORDS: HeaderKeyword[] = ['barcode', 'sku', 'name', 'description', 'price'];
+
 export function findHeaderKeywords(header: string): Set<HeaderKeyword> {
   const words =
     foldSearchText(header.slice(0, 200).replace(/([a-z])([A-Z])/g, '$1 $2')).match(/[\p{L}\p{M}\d]+/gu) ?? [];
@@ -72,6 +75,14 @@ export function findHeaderKeywords(header: string): Set<HeaderKeyword> {
   return new Set(
     (Object.keys(HEADER_PATTERNS) as HeaderKeyword[]).filter((keyword) => HEADER_PATTERNS[keyword].test(foldedHeader)),
   );
+}
+
+/** Counts the cells that name a code, name or price column. */
+export function countKnownHeaders(cells: readonly Cell[]): number {
+  return cells.filter((cell) => {
+    const keywords = findHeaderKeywords(String(cell));
+    return ESSENTIAL_KEYWORDS.some((keyword) => keywords.has(keyword));
+  }).length;
 }
 
 export function hasRequiredColumns(columns: ColumnMapping): boolean {

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 import writeXlsxFile, { type CellObject } from 'write-excel-file/universal-single-thread';
 import { formatDecimalPrice } from '../money/price';
 import type { PriceItemValues } from '../money/price-item';
-import { escapeCode, escapeText } from './spreadsheet-text';
+import { escapeCode, escapeText, unescapeCode, unescapeText } from './spreadsheet-text';
 
 /** Part of the file format, so they are not translated. */
 const HEADERS = ['Code', 'Name', 'Price', 'Currency', 'Note', 'Symbology'];
@@ -26,15 +26,15 @@ export function createPriceListCsv(items: readonly PriceItemValues[]): Uint8Arra
   return new TextEncoder().encode(`\uFEFF${Papa.unparse([HEADERS, ...rows])}\r\n`);
 }
 
-/** A text cell needs no escape, except for a leading apostrophe that an import would remove. */
-function createTextCell(text: string, escapeValue = escapeText): CellObject {
-  return { type: String, format: '@', value: text.startsWith("'") ? escapeValue(text) : text };
+/** A text cell is escaped only where an import would mistake the text itself for an escape. */
+function createTextCell(text: string, escapeValue = escapeText, unescapeValue = unescapeText): CellObject {
+  return { type: String, format: '@', value: unescapeValue(text) === text ? text : escapeValue(text) };
 }
 
 export async function createPriceListXlsx(items: readonly PriceItemValues[]): Promise<Uint8Array> {
   const headerRow = HEADERS.map((value): CellObject => ({ value, fontWeight: 'bold' }));
   const rows = items.map((item): CellObject[] => [
-    createTextCell(item.code, escapeCode),
+    createTextCell(item.code, escapeCode, unescapeCode),
     createTextCell(item.name),
     {
       type: Number,

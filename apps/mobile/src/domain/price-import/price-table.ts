@@ -1,19 +1,23 @@
 import { parseAmount } from '../money/amount';
-import { findHeaderKeywords, type HeaderKeyword } from './column-headers';
+import { countKnownHeaders } from './column-headers';
 import { ImportFileError, MAX_ROW_COUNT } from './import-file-error';
-import { getCellText, isFilledCell, MAX_HEADER_ROW_COUNT, type Cell, type Worksheet } from './worksheet';
+import {
+  getCellText,
+  isFilledCell,
+  MAX_COLUMN_COUNT,
+  MAX_HEADER_ROW_COUNT,
+  type Cell,
+  type Worksheet,
+} from './worksheet';
 
 const SAMPLE_ROW_COUNT = 200;
-const MAX_COLUMN_COUNT = 1000;
-const ESSENTIAL_KEYWORDS: HeaderKeyword[] = ['barcode', 'sku', 'name', 'description', 'price'];
 
 export interface TableRow {
   rowNumber: number;
   cells: Cell[];
 }
 
-export interface PriceTable {
-  name: string;
+export interface PriceTable extends Omit<Worksheet, 'rows'> {
   /** One per column; empty strings when the sheet has no header. */
   headers: string[];
   /** The non-empty rows below the header. */
@@ -24,27 +28,20 @@ export interface PriceTable {
   typicalCellCount: number;
 }
 
-function countHeaderCells(row: Cell[]): number {
-  return row.filter((cell) => {
-    const keywords = findHeaderKeywords(String(cell));
-    return ESSENTIAL_KEYWORDS.some((keyword) => keywords.has(keyword));
-  }).length;
-}
-
 /** Returns -1 when the sheet has no header. */
 function findHeaderIndex(rows: Cell[][]): number {
   const isWideRow = (row: Cell[]): boolean => row.filter(isFilledCell).length >= 3;
   const hasAmount = (row: Cell[]): boolean => row.some((cell) => parseAmount(String(cell)));
-  const completeHeaderIndex = rows.findIndex((row) => countHeaderCells(row) >= 3);
+  const completeHeaderIndex = rows.findIndex((row) => countKnownHeaders(row) >= 3);
   if (completeHeaderIndex >= 0) return completeHeaderIndex;
   // Headers in an unknown language are the last row of several words above the first row with a number.
   const dataIndex = rows.findIndex((row) => isWideRow(row) && hasAmount(row));
   const wideRowIndex = rows.slice(0, Math.max(dataIndex, 0)).findLastIndex(isWideRow);
-  const partialHeaderIndex = rows.findIndex((row) => countHeaderCells(row) >= 2 && !hasAmount(row));
+  const partialHeaderIndex = rows.findIndex((row) => countKnownHeaders(row) >= 2 && !hasAmount(row));
   return wideRowIndex >= 0 ? wideRowIndex : partialHeaderIndex;
 }
 
-export function createPriceTable({ name, rows: sheetRows }: Worksheet): PriceTable {
+export function createPriceTable({ rows: sheetRows, ...worksheet }: Worksheet): PriceTable {
   if (sheetRows.some((row) => row.length > MAX_COLUMN_COUNT)) throw new ImportFileError('workbookTooLarge');
   const headerIndex = findHeaderIndex(sheetRows.slice(0, MAX_HEADER_ROW_COUNT));
   const rows = sheetRows
@@ -59,7 +56,7 @@ export function createPriceTable({ name, rows: sheetRows }: Worksheet): PriceTab
   const firstFilledRows = headerRow.flatMap((_header, index) => rows.find(({ cells }) => cells[index]) ?? []);
   const sampleRows = [...new Set([...spacedRows, ...firstFilledRows.map(({ cells }) => cells)])];
   return {
-    name,
+    ...worksheet,
     headers: headerRow.map((_cell, index) => getCellText(headerRow, index)),
     rows,
     sampleRows,
@@ -73,8 +70,7 @@ export function getSampleValues({ sampleRows }: PriceTable, columnIndex: number 
 }
 
 /** True when an unquoted delimiter has probably moved values into the wrong columns. */
-export function hasExtraCells({ headers, typicalCellCount }: PriceTable, cells: Cell[]): boolean {
-  return (
-    cells.length > headers.length && (cells.length > typicalCellCount || cells.slice(headers.length).some(isFilledCell))
-  );
+export function hasExtraCells({ headers, typicalCellCount, hasFixedColumns }: PriceTable, cells: Cell[]): boolean {
+  if (hasFixedColumns || cells.length <= headers.length) return false;
+  return cells.length > typicalCellCount || cells.slice(headers.length).some(isFilledCell);
 }

@@ -2,6 +2,7 @@ import { isValidGtin } from '../barcodes/gtin';
 import { parseAmount } from '../money/amount';
 import { findCurrencies } from '../money/currencies';
 import {
+  countKnownHeaders,
   findHeaderKeywords,
   hasRequiredColumns,
   VARIANT_ROLES,
@@ -40,7 +41,9 @@ const scoreBarcode: ScoreColumn = (column) => {
   const gtinRate = computeMatchRate(column, (value) => isValidGtin(unescapeCode(value)));
   if (hasOwnKeyword(column, 'barcode') && column.values.some((value) => /\d/.test(value)))
     return 2 + gtinRate + column.fillRate;
-  return gtinRate > 0.6 ? gtinRate * computeDistinctRate(column) : 0;
+  return gtinRate > 0.6 && !column.keywords.has('name') && !column.keywords.has('price')
+    ? gtinRate * computeDistinctRate(column)
+    : 0;
 };
 
 const scoreSku: ScoreColumn = (column) =>
@@ -55,24 +58,28 @@ const scoreUnlabelledCode: ScoreColumn = (column) =>
 
 const scorePrice: ScoreColumn = (column) => {
   const { keywords, fillRate } = column;
-  if (!keywords.has('price')) return 0;
+  if (keywords.has('cost')) return 0;
+  if (!keywords.has('price')) return findCurrencies(column.header).length > 0 ? 2 : 0;
   const headerScore = 4 + Number(keywords.has('retail')) / 2 - 2 * Number(keywords.has('otherPrice'));
   const amountRate = computeMatchRate(column, parseAmount);
   return amountRate === 0 ? headerScore / 4 : headerScore + amountRate * fillRate;
 };
 
 const scoreUnlabelledPrice: ScoreColumn = (column) =>
-  !column.keywords.has('otherPrice') && computeMatchRate(column, parseAmount) > 0.6
+  column.keywords.size === 0 && computeMatchRate(column, parseAmount) > 0.6
     ? computeMatchRate(column, (value) => /\D/.test(value)) +
       computeMatchRate(column, (value) => /^[1-9].*[059]$/.test(value)) / 2 +
       0.1
     : 0;
 
+const scoreUnlabelledName: ScoreColumn = (column) =>
+  computeMatchRate(column, (value) => /\p{L}/u.test(value) && !/^(?:https?:|<)/.test(value)) *
+  computeDistinctRate(column);
+
 const scoreName: ScoreColumn = (column) => {
-  const isCode = column.keywords.has('sku') || column.keywords.has('barcode');
-  const textRate = computeMatchRate(column, (value) => /\p{L}/u.test(value) && !/^(?:https?:|<)/.test(value));
-  const headerScore = isCode ? 0 : hasOwnKeyword(column, 'name') ? 4 : hasOwnKeyword(column, 'description') ? 2 : 0;
-  return headerScore + textRate * computeDistinctRate(column);
+  if (column.keywords.has('sku') || column.keywords.has('barcode')) return 0;
+  const headerScore = hasOwnKeyword(column, 'name') ? 4 : hasOwnKeyword(column, 'description') ? 2 : 0;
+  return headerScore && headerScore + scoreUnlabelledName(column);
 };
 
 const scoreCurrency: ScoreColumn = (column) =>
@@ -105,9 +112,13 @@ export function proposeColumns(table: PriceTable): ColumnMapping {
   assignColumn('code', scoreBarcode);
   assignColumn(mapping.code === undefined ? 'code' : 'fallbackCode', scoreSku);
   assignColumn('price', scorePrice);
-  assignColumn('price', scoreUnlabelledPrice);
-  assignColumn('code', scoreUnlabelledCode);
   assignColumn('name', scoreName);
+  // Where the headers are understood, any other column is something else, such as a stock count.
+  if (countKnownHeaders(table.headers) < 2) {
+    assignColumn('price', scoreUnlabelledPrice);
+    assignColumn('code', scoreUnlabelledCode);
+    assignColumn('name', scoreUnlabelledName);
+  }
   return mapping;
 }
 

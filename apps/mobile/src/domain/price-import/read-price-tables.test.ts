@@ -69,6 +69,28 @@ describe('a file as people save it', () => {
     );
   });
 
+  it('keeps every row and row number of a workbook that is read in segments', async () => {
+    const dataRows = Array.from({ length: 6000 }, (_value, index) =>
+      index % 7 === 3 ? [] : [`A${index}`, `Čaj <c r="B2"> & ${index}`, index],
+    );
+    const { rows } = await previewPriceImport(await createXlsx([[], XLSX_ROWS[0], ...dataRows]));
+    expect(rows.map(({ rowNumber, item }) => [rowNumber, item.code, item.name, item.price / 100])).toEqual(
+      dataRows.flatMap((row, index) => (row.length > 0 ? [[index + 3, ...row]] : [])),
+    );
+  });
+
+  it('is read from a workbook with namespace prefixes', async () => {
+    await expectCleanResult(
+      await createEditedXlsx((xml) => xml.replace(/<(\/?)(?=\w)/g, '<$1x:').replace('xmlns=', 'xmlns:x=')),
+    );
+  });
+
+  it('rejects a price that a spreadsheet has converted to a date', async () => {
+    const dateCell = { value: new Date('2027-05-01'), format: 'dd.mm.yyyy' };
+    const { rejectedRows } = await previewPriceImport(await createXlsx([...XLSX_ROWS, ['A', 'Ink', dateCell]]));
+    expect(rejectedRows).toMatchObject([{ reason: 'invalidPrice', value: '2027-05-01' }]);
+  });
+
   it('keeps every row and row number across chunk boundaries', async () => {
     const names = Array.from({ length: 40_000 }, (_value, index) => `Čaj "${index}", ${'x'.repeat(index % 7)}.`);
     const csv = `SKU,Name,Price\n${names.map((name, index) => `A${index},"${name.replaceAll('"', '""').replace(' ', '\n')}","1"`).join('\n')}`;
@@ -76,6 +98,14 @@ describe('a file as people save it', () => {
     expect(rows.map(({ item }) => item.name).join()).toBe(names.join());
     expect(rows.at(-1).rowNumber).toBe(40_001);
   });
+});
+
+it.each([
+  ['Code,Name,Stock\nA,Pen,12', 'missingPrice'],
+  ['Code,Name,Price,Cost price\nA,Pen,,0.50', 'missingPrice'],
+  ['Code,Name,Category,Price\nA,,Office,1', 'missingName'],
+])('proposes no unrelated column for a missing one in %j', async (csv, reason) => {
+  expect(await previewPriceImport(csv)).toMatchObject({ rows: [], rejectedRows: [{ reason }] });
 });
 
 describe('a file that cannot be imported', () => {

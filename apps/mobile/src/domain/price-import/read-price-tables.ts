@@ -23,7 +23,7 @@ export async function readPriceTables(
   }
   const worksheets =
     leadingBytes === ZIP_SIGNATURE
-      ? await readXlsxWorksheets(bytes)
+      ? await readXlsxWorksheets(bytes, options)
       : [{ name: '', rows: await readCsvRows(decodeText(bytes, encoding), options) }];
   const tables = worksheets.map(createPriceTable).filter(({ rows }) => rows.length > 0);
   if (tables.length === 0) throw new ImportFileError('emptyFile');

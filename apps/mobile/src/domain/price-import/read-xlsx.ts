@@ -1,45 +1,33 @@
-import { strFromU8, unzipSync, zipSync, type Unzipped } from 'fflate';
-import readXlsxFile from 'read-excel-file/universal';
+import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
+import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
 import { ImportFileError } from './import-file-error';
-import { MAX_WORKSHEET_ROW_COUNT, type Cell, type Worksheet } from './worksheet';
+import { createSheetXml, splitSharedStrings, splitSheetXml } from './split-sheet-xml';
+import { TimeSlicer, type TaskOptions } from './time-slicer';
+import type { Cell, Worksheet } from './worksheet';
 
 const MAX_XML_BYTE_COUNT = 48 * 2 ** 20;
-const MAX_CELL_COUNT = 4_000_000;
-const MAX_XLSX_ROW_NUMBER = 2 ** 20;
-/** A row or cell tag, with its column letters and row number. */
-const REFERENCE_PATTERN = /<(?:\w+:)?(?:row|c)\s(?:[^<>]*\s)?r=["']([A-Z]*)(\d+)[^<>]*>/g;
+const MIN_SEGMENT_LENGTH = 65_536;
+const ENTRY_PATTERNS = {
+  structure: /^xl\/(?:_rels\/)?(?:workbook|styles)[^/]*$/,
+  sharedStrings: /^xl\/sharedStrings[^/]*$/i,
+  sheets: /^xl\/\w+sheets\/[^/]+\.xml$/,
+};
 
-function unzipXmlEntries(bytes: Uint8Array): Unzipped {
-  const isXmlEntry = ({ name }: { name: string }): boolean => /\.(?:xml|rels)$/.test(name);
+/** Reads only the central directory, so that nothing is inflated from an oversized workbook. */
+function assertWorkbookSize(bytes: Uint8Array): void {
   let xmlByteCount = 0;
-  // The first pass reads only the central directory, so that nothing is inflated from an oversized workbook.
   unzipSync(bytes, {
-    filter(entry) {
-      if (isXmlEntry(entry)) xmlByteCount += entry.originalSize;
+    filter({ name, originalSize }) {
+      if (Object.values(ENTRY_PATTERNS).some((pattern) => pattern.test(name))) xmlByteCount += originalSize;
       return false;
     },
   });
   if (xmlByteCount > MAX_XML_BYTE_COUNT) throw new ImportFileError('workbookTooLarge');
-  return unzipSync(bytes, { filter: isXmlEntry });
 }
 
-/** The reader fills the gaps of a sparse sheet, so one distant cell would allocate billions of empty ones. */
-function assertSheetDimensions(xml: string): void {
-  let rowCount = 0;
-  let columnCount = 0;
-  for (const match of xml.matchAll(REFERENCE_PATTERN)) {
-    const columnLetters = match[1]!;
-    const rowNumber = Number(match[2]);
-    if (rowNumber > MAX_XLSX_ROW_NUMBER) throw new ImportFileError('tooManyRows');
-    if (columnLetters === '' || match[0].endsWith('/>')) continue;
-    let columnNumber = 0;
-    for (let index = 0; index < columnLetters.length; index++)
-      columnNumber = columnNumber * 26 + columnLetters.charCodeAt(index) - 64;
-    rowCount = Math.max(rowCount, rowNumber);
-    columnCount = Math.max(columnCount, columnNumber);
-  }
-  if (rowCount > MAX_WORKSHEET_ROW_COUNT) throw new ImportFileError('tooManyRows');
-  if (rowCount * columnCount > MAX_CELL_COUNT) throw new ImportFileError('workbookTooLarge');
+/** The reader inflates large entries in a Worker, which Hermes lacks, so it receives an uncompressed archive. */
+function parseWorkbook(entries: Unzipped): Promise<Sheet[]> {
+  return readXlsxFile(zipSync(entries, { level: 0 }).buffer as ArrayBuffer);
 }
 
 function convertCell(value: unknown): Cell {
@@ -47,13 +35,39 @@ function convertCell(value: unknown): Cell {
   return value instanceof Date ? String(value.toJSON()).slice(0, 10) : String(value ?? '');
 }
 
-export async function readXlsxWorksheets(bytes: Uint8Array): Promise<Worksheet[]> {
+/** The reader blocks the thread until it finishes, so it receives one segment of one sheet at a time. */
+async function readInSegments(bytes: Uint8Array, slicer: TimeSlicer): Promise<Worksheet[]> {
+  const unzipEntries = (pattern: RegExp): Unzipped => unzipSync(bytes, { filter: ({ name }) => pattern.test(name) });
+  const [sharedStringsEntry = new Uint8Array()] = Object.values(unzipEntries(ENTRY_PATTERNS.sharedStrings));
+  const sharedStrings = await splitSharedStrings(strFromU8(sharedStringsEntry), slicer);
+  const sheetEntries = Object.entries(unzipEntries(ENTRY_PATTERNS.sheets));
+  const emptyWorkbook = unzipEntries(ENTRY_PATTERNS.structure);
+  for (const [path] of sheetEntries) emptyWorkbook[path] = strToU8(createSheetXml(''));
+  // The styles are parsed again with each segment, which must therefore be at least as long.
+  const segmentLength = Math.max(MIN_SEGMENT_LENGTH, ...Object.values(emptyWorkbook).map(({ length }) => length));
+
+  const worksheets = (await parseWorkbook(emptyWorkbook)).map(({ sheet }): Worksheet => ({ name: sheet, rows: [] }));
+  for (const [path, content] of sheetEntries) {
+    for (const { xml, rowOffset, fraction } of splitSheetXml(strFromU8(content), sharedStrings, segmentLength)) {
+      if (slicer.isSliceExpired()) await slicer.startNextSlice(fraction);
+      for (const [sheetIndex, { data }] of (
+        await parseWorkbook({ ...emptyWorkbook, [path]: strToU8(xml) })
+      ).entries()) {
+        data.forEach((row, rowIndex) => (worksheets[sheetIndex]!.rows[rowOffset + rowIndex] = row.map(convertCell)));
+      }
+    }
+  }
+  return worksheets.map(({ name, rows }) => ({
+    name,
+    rows: Array.from(rows, (row = []) => row),
+    hasFixedColumns: true,
+  }));
+}
+
+export async function readXlsxWorksheets(bytes: Uint8Array, options?: TaskOptions): Promise<Worksheet[]> {
   try {
-    const entries = unzipXmlEntries(bytes);
-    for (const content of Object.values(entries)) assertSheetDimensions(strFromU8(content));
-    // The reader inflates large entries in a Worker, which Hermes lacks, so it receives an uncompressed archive.
-    const sheets = await readXlsxFile(zipSync(entries, { level: 0 }).buffer as ArrayBuffer);
-    return sheets.map(({ sheet, data }) => ({ name: sheet, rows: data.map((row) => row.map(convertCell)) }));
+    assertWorkbookSize(bytes);
+    return await readInSegments(bytes, new TimeSlicer(options));
   } catch (cause) {
     throw cause instanceof ImportFileError ? cause : new ImportFileError('unsupportedFile', { cause });
   }
