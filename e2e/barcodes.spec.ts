@@ -42,6 +42,8 @@ for (const isOffline of [false, true]) {
 
     test(formatTitle(6, 'Price lookup'), async ({ page, fakeMedia }) => {
       await openTab(page, 'Barcodes');
+      // A browser camera that is unmounted while it starts stays open, and keeps its first fixture.
+      await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
       await getButton(page, 'Price list').click();
       await getButton(page, 'Add item').click();
       await getTextField(page, 'Code').fill('4006381333931');
@@ -114,7 +116,6 @@ test('all seven formats find their item and are logged in History', async ({ pag
   for (const [format, text, expected] of cases) {
     // A reload ends the duplicate windows of the two items that are read twice.
     if (format === 'QRCode') await page.goto('/more');
-    await openTab(page, 'More');
     await fakeMedia.setCameraImage(await renderBarcodeFrame([{ format, text }]));
     await reopenScanner(page);
     await expect(page.getByRole('dialog')).toHaveText(expected);

@@ -7,7 +7,7 @@ import type { Scan } from '../barcodes/scan';
 /** Modules are a whole number of dots at 600 dpi, so that a printer keeps the ratios of the bar widths. */
 const DOT_SIZE_MM = 25.4 / 600;
 const LINEAR_MODULE_DOTS = { min: 6, max: 10 };
-const QR_MODULE_DOTS = { min: 8, max: 16 };
+const QR_MODULE_DOTS = { min: 7, max: 16 };
 
 interface Size {
   width: number;
