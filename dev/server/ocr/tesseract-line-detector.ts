@@ -1,12 +1,5 @@
-import type { CornerPoints } from '@translator-scanner/contracts';
 import type { LineDetector } from '@translator-scanner/server/ocr/detection/line-detector.ts';
-import {
-  createBox,
-  expandBox,
-  findMinimumAreaBox,
-  getHeight,
-  getWidth,
-} from '@translator-scanner/server/ocr/geometry.ts';
+import { createBox, expandBox, findMinimumAreaBox, getThickness } from '@translator-scanner/server/ocr/geometry.ts';
 import { openImage } from '@translator-scanner/server/ocr/image/rgb-image.ts';
 import type { TesseractPool } from '@translator-scanner/server/ocr/recognition/tesseract-pool.ts';
 import Tesseract from 'tesseract.js';
@@ -14,10 +7,6 @@ import Tesseract from 'tesseract.js';
 const MIN_TEXT_HEIGHT = 6;
 /** In text heights. */
 const BOX_PADDING = 0.2;
-
-function getTextHeight(box: CornerPoints): number {
-  return Math.min(getWidth(box), getHeight(box));
-}
 
 export function createTesseractLineDetector(pool: TesseractPool): LineDetector {
   return async (image) => {
@@ -32,7 +21,7 @@ export function createTesseractLineDetector(pool: TesseractPool): LineDetector {
           words.flatMap(({ bbox }) => createBox({ left: bbox.x0, top: bbox.y0, right: bbox.x1, bottom: bbox.y1 })),
         ),
       )
-      .filter((box) => getTextHeight(box) >= MIN_TEXT_HEIGHT)
-      .map((box) => expandBox(box, BOX_PADDING * getTextHeight(box)));
+      .filter((box) => getThickness(box) >= MIN_TEXT_HEIGHT)
+      .map((box) => expandBox(box, BOX_PADDING * getThickness(box)));
   };
 }

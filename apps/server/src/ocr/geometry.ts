@@ -1,33 +1,24 @@
-import type { CornerPoints, Point } from '@translator-scanner/contracts';
+import {
+  getBounds,
+  getBoxHeight,
+  getBoxWidth,
+  type Bounds,
+  type CornerPoints,
+  type Point,
+} from '@translator-scanner/contracts';
 import { polygonHull } from 'd3-polygon';
-
-export interface Bounds {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
-
-/** The length along the reading direction. */
-export function getWidth([topLeft, topRight]: CornerPoints): number {
-  return Math.hypot(topRight[0] - topLeft[0], topRight[1] - topLeft[1]);
-}
-
-export function getHeight([topLeft, , , bottomLeft]: CornerPoints): number {
-  return Math.hypot(bottomLeft[0] - topLeft[0], bottomLeft[1] - topLeft[1]);
-}
 
 /** The length of the shorter side. */
 export function getThickness(box: CornerPoints): number {
-  return Math.min(getWidth(box), getHeight(box));
+  return Math.min(getBoxWidth(box), getBoxHeight(box));
 }
 
 export function getAspectRatio(box: CornerPoints): number {
-  return getWidth(box) / getHeight(box);
+  return getBoxWidth(box) / getBoxHeight(box);
 }
 
 export function getArea(box: CornerPoints): number {
-  return getWidth(box) * getHeight(box);
+  return getBoxWidth(box) * getBoxHeight(box);
 }
 
 /** The reading direction in radians, clockwise from the x axis. */
@@ -45,19 +36,6 @@ function interpolatePoint(start: Point, end: Point, fraction: number): Point {
 
 export function mapCorners(box: CornerPoints, transform: (point: Point) => Point): CornerPoints {
   return box.map(transform) as CornerPoints;
-}
-
-/** Returns the bounds of `points` in a frame whose x axis points along `angle`. */
-export function getBounds(points: readonly Point[], angle = 0): Bounds {
-  const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  const xValues = points.map(([x, y]) => x * cosine + y * sine);
-  const yValues = points.map(([x, y]) => y * cosine - x * sine);
-  return {
-    left: Math.min(...xValues),
-    top: Math.min(...yValues),
-    right: Math.max(...xValues),
-    bottom: Math.max(...yValues),
-  };
 }
 
 export function expandBounds({ left, top, right, bottom }: Bounds, marginX: number, marginY = marginX): Bounds {

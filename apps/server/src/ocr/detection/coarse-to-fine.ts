@@ -1,7 +1,7 @@
-import type { CornerPoints } from '@translator-scanner/contracts';
+import { getBounds, type Bounds, type CornerPoints } from '@translator-scanner/contracts';
 import { polygonContains } from 'd3-polygon';
 import type { Region } from 'sharp';
-import { createBox, expandBounds, getArea, getBounds, getCenter, type Bounds } from '../geometry.ts';
+import { createBox, expandBounds, getArea, getCenter } from '../geometry.ts';
 import type { RgbImage } from '../image/rgb-image.ts';
 
 const COARSE_PIXEL_COUNT = 330_000;

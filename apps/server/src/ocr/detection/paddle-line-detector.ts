@@ -1,5 +1,5 @@
-import type { Point } from '@translator-scanner/contracts';
-import { expandBox, findMinimumAreaBox, getArea, getHeight, getThickness, getWidth } from '../geometry.ts';
+import { getBoxHeight, getBoxWidth, type Point } from '@translator-scanner/contracts';
+import { expandBox, findMinimumAreaBox, getArea, getThickness } from '../geometry.ts';
 import { openImage } from '../image/rgb-image.ts';
 import { loadImageModel } from '../onnx-model.ts';
 import { detectCoarseToFine, type RegionDetector } from './coarse-to-fine.ts';
@@ -30,7 +30,7 @@ export async function loadPaddleLineDetector(modelPath: string, threadCount: num
       findConnectedComponents(probabilities, width, threshold).map(({ outlinePoints, meanProbability }) => {
         const kernel = findMinimumAreaBox(outlinePoints.map(convertToImagePoint));
         return {
-          box: expandBox(kernel, (UNCLIP_RATIO * getArea(kernel)) / (2 * (getWidth(kernel) + getHeight(kernel)))),
+          box: expandBox(kernel, (UNCLIP_RATIO * getArea(kernel)) / (2 * (getBoxWidth(kernel) + getBoxHeight(kernel)))),
           kernelThickness: getThickness(kernel) * scale,
           probability: meanProbability,
         };

@@ -1,5 +1,4 @@
-import type { CornerPoints } from '@translator-scanner/contracts';
-import { getHeight, getWidth } from '../geometry.ts';
+import { getBoxHeight, getBoxWidth, type CornerPoints } from '@translator-scanner/contracts';
 import type { RgbImage } from './rgb-image.ts';
 
 const MAX_SAMPLES_PER_AXIS = 4;
@@ -11,8 +10,8 @@ function getSampleCount(reductionFactor: number): number {
 /** Resamples `box` to an upright `width` × `height` image: bilinear, supersampled when reducing, edges repeated. */
 export function cropBox(image: RgbImage, box: CornerPoints, width: number, height: number): RgbImage {
   const [[originX, originY], topRight, , bottomLeft] = box;
-  const columnSampleCount = getSampleCount(getWidth(box) / width);
-  const rowSampleCount = getSampleCount(getHeight(box) / height);
+  const columnSampleCount = getSampleCount(getBoxWidth(box) / width);
+  const rowSampleCount = getSampleCount(getBoxHeight(box) / height);
   const sampleWeight = 1 / (columnSampleCount * rowSampleCount);
   const stepX = (topRight[0] - originX) / (width * columnSampleCount);
   const stepY = (topRight[1] - originY) / (width * columnSampleCount);

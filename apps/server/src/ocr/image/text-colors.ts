@@ -45,8 +45,11 @@ export function estimateTextColors(crop: RgbImage): TextColors {
     background = computeMeanColor(crop, positions, -Infinity, threshold);
     positions = projectPixels(crop, background, computeMeanColor(crop, positions, threshold));
   }
-  // Anti-aliased edges pull the cluster's mean towards the background, so only pixels beyond the mean count.
-  return { text: computeMeanColor(crop, positions, 0.999), background };
+  // Anti-aliased edges pull each cluster's mean towards the other, so only pixels beyond the mean count.
+  return {
+    text: computeMeanColor(crop, positions, 0.999),
+    background: computeMeanColor(crop, positions, -Infinity, 0.001),
+  };
 }
 
 export function computeColorDistance(first: Color, second: Color): number {

@@ -1,15 +1,5 @@
-import type { TextBlock } from '@translator-scanner/contracts';
-import {
-  expandBounds,
-  getAngle,
-  getArea,
-  getAspectRatio,
-  getBounds,
-  getCenter,
-  getHeight,
-  getWidth,
-  turnBox,
-} from '../geometry.ts';
+import { getBounds, getBoxHeight, getBoxWidth, type TextBlock } from '@translator-scanner/contracts';
+import { expandBounds, getAngle, getArea, getAspectRatio, getCenter, getThickness, turnBox } from '../geometry.ts';
 import { formatColor } from '../image/text-colors.ts';
 import { computeWeightedMedian, maxBy } from '../statistics.ts';
 import { isRightToLeftText } from '../text-direction.ts';
@@ -31,11 +21,11 @@ function getRelativeAngle({ cornerPoints }: LayoutLine, referenceAngle: number):
 /** Each row counts as level and unpadded, so that skew and padding do not close the gaps between paragraphs. */
 function createRegion(rows: Row[], pageAngle: number): LayoutRegion & { rows: Row[] } {
   const rowBounds = rows.map(({ box }) => {
-    const padding = BOX_PADDING * Math.min(getWidth(box), getHeight(box));
+    const padding = BOX_PADDING * getThickness(box);
     return expandBounds(
       getBounds([getCenter(box)], pageAngle),
-      getWidth(box) / 2 - padding,
-      getHeight(box) / 2 - padding,
+      getBoxWidth(box) / 2 - padding,
+      getBoxHeight(box) / 2 - padding,
     );
   });
   return {
@@ -51,7 +41,7 @@ function createRegion(rows: Row[], pageAngle: number): LayoutRegion & { rows: Ro
 }
 
 function createTextBlock(rows: Row[]): TextBlock {
-  const { colors } = maxBy(rows, ({ box }) => getWidth(box)).mainLine;
+  const { colors } = maxBy(rows, ({ box }) => getBoxWidth(box)).mainLine;
   return {
     text: joinWrappedLines(rows.map(({ text }) => text)),
     textColor: formatColor(colors.text),
@@ -77,7 +67,7 @@ export function groupTextBlocks(lines: LayoutLine[]): TextBlock[] {
     computeWeightedMedian(
       parallelLines,
       (line) => getRelativeAngle(line, referenceAngle),
-      ({ cornerPoints }) => getWidth(cornerPoints),
+      ({ cornerPoints }) => getBoxWidth(cornerPoints),
     );
   const isRightToLeft = isRightToLeftText(parallelLines.map(({ text }) => text).join(''));
 

@@ -1,4 +1,5 @@
-import { getBounds, getCenter, getHeight, getWidth } from '../geometry.ts';
+import { getBounds, getBoxHeight, getBoxWidth } from '@translator-scanner/contracts';
+import { getCenter } from '../geometry.ts';
 import { computeColorDistance } from '../image/text-colors.ts';
 import { computeWeightedMedian, maxBy } from '../statistics.ts';
 import { isRightToLeftText } from '../text-direction.ts';
@@ -27,7 +28,7 @@ interface RowPair {
 }
 
 function getTextHeight({ mainLine }: Row): number {
-  return getHeight(mainLine.cornerPoints);
+  return getBoxHeight(mainLine.cornerPoints);
 }
 
 function measurePair(upper: Row, lower: Row, pageAngle: number): RowPair {
@@ -75,7 +76,7 @@ function findStackedPairs(rows: Row[], pageAngle: number): RowPair[] {
 
 function estimateFirstWordWidth(row: Row): number {
   const firstWord = /^[\p{sc=Hani}\p{scx=Hira}\p{scx=Kana}]|^\S{1,16}/u.exec(row.text)?.[0] ?? '';
-  return (getWidth(row.box) * (firstWord.length + 1)) / row.text.length;
+  return (getBoxWidth(row.box) * (firstWord.length + 1)) / row.text.length;
 }
 
 /** `stackPairs` are the pairs near `pair` in the same column, itself included. */
@@ -97,8 +98,10 @@ function continuesParagraph({ upper, lower, pitch, indent }: RowPair, stackPairs
   if (lower.hasPrice) return false;
 
   const height = getTextHeight(upper);
-  const columnWidth = Math.max(...stackPairs.flatMap((pair) => [getWidth(pair.upper.box), getWidth(pair.lower.box)]));
-  const isWrapped = getWidth(upper.box) + estimateFirstWordWidth(lower) > 0.88 * columnWidth;
+  const columnWidth = Math.max(
+    ...stackPairs.flatMap((pair) => [getBoxWidth(pair.upper.box), getBoxWidth(pair.lower.box)]),
+  );
+  const isWrapped = getBoxWidth(upper.box) + estimateFirstWordWidth(lower) > 0.88 * columnWidth;
   if (columnWidth >= MIN_PROSE_WIDTH * height) return isWrapped && !(endsSentence && indent > MIN_INDENT * height);
   return isWrapped && !endsSentence && !/^\p{Lu}\p{Ll}/u.test(lower.text);
 }

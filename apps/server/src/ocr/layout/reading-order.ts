@@ -1,4 +1,4 @@
-import type { Bounds } from '../geometry.ts';
+import type { Bounds } from '@translator-scanner/contracts';
 
 export interface LayoutRegion {
   /** In the upright frame of the page. */

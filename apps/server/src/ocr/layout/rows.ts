@@ -1,9 +1,16 @@
-import type { CornerPoints, TextLine } from '@translator-scanner/contracts';
-import { createBox, getAngle, getAspectRatio, getBounds, getCenter, getHeight, getWidth } from '../geometry.ts';
+import {
+  endsWithPrice,
+  getBounds,
+  getBoxHeight,
+  getBoxWidth,
+  isPrice,
+  type CornerPoints,
+  type TextLine,
+} from '@translator-scanner/contracts';
+import { createBox, getAngle, getAspectRatio, getCenter } from '../geometry.ts';
 import type { TextColors } from '../image/text-colors.ts';
 import { maxBy } from '../statistics.ts';
 import { isRightToLeftText } from '../text-direction.ts';
-import { endsWithPrice, isPrice } from './prices.ts';
 
 /** Distances are in line heights. */
 const MAX_WORD_GAP = 0.8;
@@ -47,7 +54,7 @@ export function getLocalAngle(boxes: CornerPoints[], pageAngle: number): number 
 function measurePair(left: LayoutLine, right: LayoutLine, pageAngle: number): LinePair {
   const boxes = [left.cornerPoints, right.cornerPoints];
   const angle = getLocalAngle(boxes, pageAngle);
-  const height = Math.max(...boxes.map(getHeight));
+  const height = Math.max(...boxes.map(getBoxHeight));
   const centerBounds = getBounds(boxes.map(getCenter), angle);
   return {
     left,
@@ -79,7 +86,7 @@ function findNeighborPairs(lines: LayoutLine[], pageAngle: number): LinePair[] {
 
 function isPhrase({ left, right, gap, baselineOffset }: LinePair): boolean {
   const boxes = [left.cornerPoints, right.cornerPoints];
-  const heights = boxes.map(getHeight);
+  const heights = boxes.map(getBoxHeight);
   return (
     gap < MAX_WORD_GAP &&
     baselineOffset < MAX_BASELINE_OFFSET &&
@@ -98,7 +105,7 @@ function crossesGutter(pair: LinePair, pairs: LinePair[], pageAngle: number): bo
   return pairs.some(
     (other) =>
       isColumnPair(other.left, other.right) &&
-      Math.abs(getGapEnd(other) - getGapEnd(pair)) < getHeight(pair.right.cornerPoints),
+      Math.abs(getGapEnd(other) - getGapEnd(pair)) < getBoxHeight(pair.right.cornerPoints),
   );
 }
 
@@ -112,7 +119,7 @@ function createRow(leftToRightLines: LayoutLine[], pageAngle: number): Row {
     lines,
     text,
     box: createBox(getBounds(boxes.flat(), angle), angle),
-    mainLine: maxBy(lines, ({ cornerPoints }) => getWidth(cornerPoints)),
+    mainLine: maxBy(lines, ({ cornerPoints }) => getBoxWidth(cornerPoints)),
     hasPrice: isPrice(lines.at(-1)!.text) || endsWithPrice(text),
   };
 }

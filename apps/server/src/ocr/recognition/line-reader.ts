@@ -1,7 +1,28 @@
 import type { CornerPoints } from '@translator-scanner/contracts';
+import { getAngle, getAspectRatio, sliceBox } from '../geometry.ts';
 import type { RgbImage } from '../image/rgb-image.ts';
+import { maxBy } from '../statistics.ts';
 import type { LineRecognizer, RecognizedLine } from './line-recognizer.ts';
+import { scoreLine, TRUSTED_SCORE } from './line-score.ts';
 import type { RecognizerSet, ScriptRecognizer } from './recognizer-set.ts';
+
+const MIN_SHEAR_SLOPE = 0.15;
+
+/** On a sign seen from the side the baseline slopes while the stems stay vertical, so a rotated crop shears the glyphs. */
+async function recognizeWithShearRetry(
+  recognizeLine: LineRecognizer,
+  image: RgbImage,
+  box: CornerPoints,
+): Promise<RecognizedLine> {
+  const line = { box, words: await recognizeLine(image, box) };
+  const slope = Math.tan(getAngle(box));
+  if (Math.abs(slope) < MIN_SHEAR_SLOPE || Math.abs(slope) > 1 || scoreLine(line) >= TRUSTED_SCORE) return line;
+  const shift = slope / getAspectRatio(box) / 2;
+  const [topLeft, topRight] = sliceBox(box, -shift, 1 - shift);
+  const [, , bottomRight, bottomLeft] = sliceBox(box, shift, 1 + shift);
+  const words = await recognizeLine(image, [topLeft, topRight, bottomRight, bottomLeft]);
+  return maxBy([line, { box, words }], scoreLine);
+}
 
 /** Recognizes boxes of one image. Results are memoized, so lines read during script selection are not read again. */
 export class LineReader {
@@ -22,7 +43,7 @@ export class LineReader {
     const recognizeLine = recognizer?.recognizeLine ?? this.recognizers.primary;
     const linesByBox = this.#results.get(recognizeLine) ?? new Map<string, RecognizedLine>();
     this.#results.set(recognizeLine, linesByBox);
-    const line = linesByBox.get(box.join()) ?? { box, words: await recognizeLine(this.image, box) };
+    const line = linesByBox.get(box.join()) ?? (await recognizeWithShearRetry(recognizeLine, this.image, box));
     linesByBox.set(box.join(), line);
     return line;
   }

@@ -2,7 +2,8 @@ import type { CornerPoints } from '@translator-scanner/contracts';
 import type { RgbImage } from '../image/rgb-image.ts';
 import { computeWeightedMean } from '../statistics.ts';
 
-const DECOMPOSED_THAI_SARA_AM = '\u0E4D\u0E32';
+// Tesseract writes Thai sara am as a ring plus sara aa, and reads the ring under a tone mark as a second tone mark.
+const THAI_SARA_AM_PATTERN = /(?:\u0E4D([\u0E48-\u0E4B]?)|(?<=[\u0E48-\u0E4B])\u0E49)\u0E32/g;
 
 export interface Word {
   text: string;
@@ -28,7 +29,7 @@ export function joinWords(words: readonly Word[]): string {
     .map(({ text, hasLeadingSpace }, index) => (hasLeadingSpace && index > 0 ? ` ${text}` : text))
     .join('')
     .normalize('NFC')
-    .replaceAll(DECOMPOSED_THAI_SARA_AM, '\u0E33');
+    .replace(THAI_SARA_AM_PATTERN, '$1\u0E33');
 }
 
 export function computeConfidence(words: readonly Word[]): number {

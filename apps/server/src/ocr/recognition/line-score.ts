@@ -1,10 +1,12 @@
 import type { ScriptCode } from '@translator-scanner/contracts';
 import { getAspectRatio } from '../geometry.ts';
 import { sumBy } from '../statistics.ts';
-import { computeConfidence, type RecognizedLine, type Word } from './line-recognizer.ts';
+import { computeConfidence, joinWords, type RecognizedLine, type Word } from './line-recognizer.ts';
 
 /** In line heights: what the padding of a box and the spaces between its words may leave uncovered. */
 const MIN_SPAN_LENGTH = 1.2;
+const MIN_LETTER_COUNT = 2;
+const MIN_LETTER_SHARE = 0.67;
 const UNICODE_SCRIPTS: Partial<Record<ScriptCode, string>> = { Kore: 'Hang', Jpan: 'Hani', Hans: 'Hani', Hant: 'Hani' };
 
 export const TRUSTED_SCORE = 0.92;
@@ -34,4 +36,13 @@ export function selectTrustedWords({ box, words }: RecognizedLine): RecognizedLi
 
 export function countScriptLetters(text: string, script: ScriptCode): number {
   return text.match(new RegExp(`[[\\p{L}\\p{M}]&&\\p{scx=${UNICODE_SCRIPTS[script] ?? script}}]`, 'gv'))?.length ?? 0;
+}
+
+/** Lowers the score of output that is mostly digits and signs, which every model produces from a foreign script. */
+export function scoreScriptLine(line: RecognizedLine, script: ScriptCode): number {
+  const text = joinWords(line.words).replaceAll(' ', '');
+  const letterCount = countScriptLetters(text, script);
+  return letterCount < MIN_LETTER_COUNT
+    ? 0
+    : scoreLine(line) * Math.min(1, letterCount / text.length / MIN_LETTER_SHARE);
 }

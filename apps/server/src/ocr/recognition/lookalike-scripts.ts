@@ -4,6 +4,9 @@ import type { ScriptCode } from '@translator-scanner/contracts';
 const CYRILLIC_WORD_PATTERN =
   /\b(PECTOPAH|KACCA|KACA|METPO|TEATP|MOCKBA|ABTO\w*|MAPKET|CAXAP|KBAC|TOPT|CMETAHA|KABA)\b/;
 const GREEK_WORD_PATTERN = /\b(TABEPNA|TAMEIO|NEPO|ANOI[XK]T[OA]|KENTPO|OYZEPI)\b/;
+// What the recognizer writes for capitals such as П, Ф, З and Ы.
+const FOREIGN_CAPITAL_PATTERN = /[\p{sc=Grek}\u2200-\u22FF]|[A-Z]b[IlA-Z]|[A-Z]{2}b|[346][ABEHKMOPTXY]{3}/u;
+const NON_RUSSIAN_LETTER_PATTERN = /[ΣΩΘΞΨ]|(?<!b)[IΙ]/;
 // The vowels are optional because the primary recognizer drops those that its dictionary lacks.
 const VIETNAMESE_SYLLABLE_PATTERN = /^(ngh?|[cgknpt]h|tr|[bcdđghklmnpqrstvx])?[aeiouy]{0,3}(n[gh]|ch|[cmnpt])?$/;
 const MIN_VIETNAMESE_WORD_SHARE = 0.75;
@@ -21,6 +24,7 @@ function resemblesVietnamese(text: string): boolean {
  */
 export function resemblesScript(text: string, script: ScriptCode): boolean {
   if (script === 'Latn') return resemblesVietnamese(text);
-  if (script !== 'Cyrl' && script !== 'Grek') return false;
-  return /\p{sc=Grek}/u.test(text) || (script === 'Cyrl' ? CYRILLIC_WORD_PATTERN : GREEK_WORD_PATTERN).test(text);
+  if (script === 'Grek') return FOREIGN_CAPITAL_PATTERN.test(text) || GREEK_WORD_PATTERN.test(text);
+  if (script !== 'Cyrl' || NON_RUSSIAN_LETTER_PATTERN.test(text)) return false;
+  return FOREIGN_CAPITAL_PATTERN.test(text) || CYRILLIC_WORD_PATTERN.test(text);
 }

@@ -4,7 +4,7 @@ import { getArea, getAspectRatio, turnBox } from '../geometry.ts';
 import { maxBy, sumBy } from '../statistics.ts';
 import type { LineReader } from './line-reader.ts';
 import { computeConfidence, joinWords, type RecognizedLine } from './line-recognizer.ts';
-import { scoreLine } from './line-score.ts';
+import { countScriptLetters, scoreLine } from './line-score.ts';
 import { readMixedLine } from './read-mixed-line.ts';
 import type { ScriptRecognizer } from './recognizer-set.ts';
 import { orientBox } from './script-vote.ts';
@@ -15,8 +15,11 @@ const TALL_ASPECT_RATIO = 0.67;
 /** A box below this aspect ratio is too narrow for one upright glyph. */
 const MIN_GLYPH_ASPECT_RATIO = 0.35;
 const SUFFICIENT_SCORE = 0.9;
-const MIN_LINE_CONFIDENCE = 0.7;
-const MIN_SINGLE_GLYPH_CONFIDENCE = 0.9;
+/** For one, two and more glyphs. Pictograms are read as a glyph or two, most often Han characters. */
+const MIN_CONFIDENCES = [0.9, 0.8, 0.7];
+const MIN_LONE_HAN_CONFIDENCE = 0.97;
+/** Applies to words in the selected script, for which Tesseract reports lower confidences. */
+const MIN_SCRIPT_CONFIDENCE = 0.58;
 const MAX_LINE_COUNT = 1000;
 const LINE_CONCURRENCY = 2;
 
@@ -27,7 +30,9 @@ function isTall(box: CornerPoints): boolean {
 /** Turns all boxes by 90° when most of the text runs vertically. */
 function alignWithDominantDirection(boxes: CornerPoints[]): CornerPoints[] {
   const turnedBoxes = boxes.map((box) => turnBox(box, 1));
-  return sumBy(boxes.filter(isTall), getArea) > sumBy(turnedBoxes.filter(isTall), getArea) ? turnedBoxes : boxes;
+  const estimateGlyphCount = (candidates: CornerPoints[]): number =>
+    sumBy(candidates, (box) => Math.max(0, getAspectRatio(box) - 1));
+  return estimateGlyphCount(turnedBoxes) > estimateGlyphCount(boxes) + 1 ? turnedBoxes : boxes;
 }
 
 function listQuarterTurnCounts(box: CornerPoints): number[] {
@@ -50,11 +55,13 @@ async function readInBestDirection(
   return maxBy(candidates, scoreLine);
 }
 
-function isPlausibleText({ words }: RecognizedLine): boolean {
-  const glyphCount = joinWords(words).match(/[\p{L}\p{N}\p{Sc}]/gu)?.length ?? 0;
-  return (
-    glyphCount > 0 && computeConfidence(words) >= (glyphCount === 1 ? MIN_SINGLE_GLYPH_CONFIDENCE : MIN_LINE_CONFIDENCE)
-  );
+function isPlausibleText({ words }: RecognizedLine, recognizer?: ScriptRecognizer): boolean {
+  const glyphs = joinWords(words).replace(/[^\p{L}\p{M}\p{N}\p{Sc}]/gu, '');
+  const confidence = computeConfidence(words);
+  if (/^\p{sc=Hani}$/u.test(glyphs)) return confidence >= MIN_LONE_HAN_CONFIDENCE;
+  if (recognizer && countScriptLetters(glyphs, recognizer.script) > MIN_CONFIDENCES.length)
+    return confidence >= MIN_SCRIPT_CONFIDENCE;
+  return glyphs !== '' && confidence >= MIN_CONFIDENCES[Math.min(glyphs.length, MIN_CONFIDENCES.length) - 1]!;
 }
 
 /** Returns the lines that hold text, each with its box turned to its reading direction. */
@@ -74,5 +81,5 @@ export async function recognizeLines(
   const lines = await new PQueue({ concurrency: LINE_CONCURRENCY }).addAll(
     boxes.map((box) => () => readInBestDirection(reader, orientBox(box, plan), plan.recognizer)),
   );
-  return lines.filter(isPlausibleText);
+  return lines.filter((line) => isPlausibleText(line, plan.recognizer));
 }

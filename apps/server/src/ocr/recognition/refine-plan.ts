@@ -1,13 +1,15 @@
 import type { CornerPoints } from '@translator-scanner/contracts';
 import { maxBy } from '../statistics.ts';
 import type { LineReader } from './line-reader.ts';
+import { joinWords } from './line-recognizer.ts';
+import { scoreScriptLine } from './line-score.ts';
 import type { ScriptRecognizer } from './recognizer-set.ts';
-import { NEUTRAL_SCORE, scorePlan, type ReadingPlan } from './script-vote.ts';
+import { NEUTRAL_SCORE, orientBox, scorePlan, type ReadingPlan } from './script-vote.ts';
 
 const SAMPLE_LINE_COUNT = 4;
 /** A line with a letter that the model lacks scores lower than this. */
 const FLAWLESS_SCORE = 0.99;
-const MIN_SCORE_GAIN = 0.01;
+const MIN_SCORE_GAIN = 0.015;
 
 /** Replaces the vote's model by the script's dedicated recognizer, or by the model of a language that fits better. */
 export async function refinePlan(reader: LineReader, plan: ReadingPlan, boxes: CornerPoints[]): Promise<ReadingPlan> {
@@ -19,18 +21,25 @@ export async function refinePlan(reader: LineReader, plan: ReadingPlan, boxes: C
   );
   if (variants.length === 0) return plan;
 
-  const flawedSamples = [];
+  const samples = [];
   for (const box of boxes.slice(0, SAMPLE_LINE_COUNT)) {
     const score = await scorePlan(reader, plan, box);
-    if (score > NEUTRAL_SCORE && score < FLAWLESS_SCORE) flawedSamples.push({ box, score });
+    if (score > NEUTRAL_SCORE) samples.push({ box, score });
   }
-  if (flawedSamples.length === 0) return plan;
+  if (samples.every(({ score }) => score >= FLAWLESS_SCORE)) return plan;
 
-  const worstSample = maxBy(flawedSamples, ({ score }) => -score);
-  const candidates = [{ plan, score: worstSample.score + MIN_SCORE_GAIN }];
+  const worstSamples = samples.sort((left, right) => left.score - right.score).slice(0, 2);
+  const candidates = [{ plan, scoreGain: MIN_SCORE_GAIN }];
   for (const recognizer of variants) {
-    const variantPlan = { ...plan, recognizer };
-    candidates.push({ plan: variantPlan, score: await scorePlan(reader, variantPlan, worstSample.box) });
+    const candidate = { plan: { ...plan, recognizer }, scoreGain: 0 };
+    let hasDistinctiveLetter = false;
+    for (const { box, score } of worstSamples) {
+      const line = await reader.readBox(orientBox(box, plan), recognizer);
+      hasDistinctiveLetter ||= Boolean(recognizer.distinctiveLetterPattern?.test(joinWords(line.words)));
+      candidate.scoreGain += scoreScriptLine(line, recognizer.script) - score;
+      if (candidate.scoreGain < 0) break;
+    }
+    if (hasDistinctiveLetter) candidates.push(candidate);
   }
-  return maxBy(candidates, ({ score }) => score).plan;
+  return maxBy(candidates, ({ scoreGain }) => scoreGain).plan;
 }

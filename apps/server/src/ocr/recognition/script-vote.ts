@@ -2,12 +2,11 @@ import type { CornerPoints } from '@translator-scanner/contracts';
 import { getAspectRatio, sliceBox, turnBox } from '../geometry.ts';
 import type { LineReader } from './line-reader.ts';
 import { joinWords } from './line-recognizer.ts';
-import { countScriptLetters, scoreLine } from './line-score.ts';
+import { scoreLine, scoreScriptLine } from './line-score.ts';
 import type { ScriptRecognizer } from './recognizer-set.ts';
 
 /** About the highest score that a recognizer gives to text in another script. */
 export const NEUTRAL_SCORE = 0.62;
-const MIN_LETTER_COUNT = 2;
 /** In line heights. */
 const MAX_SAMPLE_LENGTH = 7;
 const MAX_SAMPLE_COUNT = 3;
@@ -31,10 +30,8 @@ export function orientBox(box: CornerPoints, { isUpsideDown }: ReadingPlan): Cor
 export async function scorePlan(reader: LineReader, plan: ReadingPlan, box: CornerPoints): Promise<number> {
   const line = await reader.readBox(orientBox(box, plan), plan.recognizer);
   if (!plan.recognizer) return scoreLine(line) ** 2;
-  const text = joinWords(line.words).replaceAll(' ', '');
-  if (plan.recognizer.distinctiveLetterPattern?.test(text) === false) return 0;
-  const letterCount = countScriptLetters(text, plan.recognizer.script);
-  return letterCount < MIN_LETTER_COUNT ? 0 : scoreLine(line) * Math.min(1, (1.5 * letterCount) / text.length);
+  const { script, distinctiveLetterPattern } = plan.recognizer;
+  return distinctiveLetterPattern?.test(joinWords(line.words)) === false ? 0 : scoreScriptLine(line, script);
 }
 
 function splitIntoSamples(box: CornerPoints): CornerPoints[] {

@@ -1,5 +1,5 @@
-import type { CornerPoints } from '@translator-scanner/contracts';
-import { getArea, getAspectRatio, getHeight, getWidth, sliceBox } from '../geometry.ts';
+import { getBoxHeight, getBoxWidth, type CornerPoints } from '@translator-scanner/contracts';
+import { getAspectRatio, sliceBox } from '../geometry.ts';
 import { sumBy } from '../statistics.ts';
 import type { LineReader } from './line-reader.ts';
 import { joinWords, type RecognizedLine } from './line-recognizer.ts';
@@ -14,17 +14,20 @@ const MIN_LOOKALIKE_SCORE = 0.85;
 /** In pixels. Smaller text is illegible in any script, so it says nothing about the script. */
 const MIN_SAMPLE_HEIGHT = 16;
 /** In line heights. */
+const MIN_SAMPLE_LENGTH = 1.4;
 const SUFFICIENT_PROBE_LENGTH = 12;
-/** Shares of the probed text area. */
-const MINOR_AREA_SHARE = 0.1;
-const DOMINANT_AREA_SHARE = 0.7;
+/** Shares of the total width of the probed lines. */
+const MINOR_SHARE = 0.08;
+const DOMINANT_SHARE = 0.7;
 /** Relative to the image's long side. Shorter illegible text beside legible text is usually a logo or distant. */
-const MIN_ILLEGIBLE_WIDTH = 0.1;
+const MIN_ILLEGIBLE_WIDTH = 0.12;
 const DEFAULT_PLAN: ReadingPlan = { isUpsideDown: false };
 
 function findIllegibleBoxes(line: RecognizedLine): CornerPoints[] {
-  if (scoreLine(line) >= LEGIBLE_SCORE || getHeight(line.box) < MIN_SAMPLE_HEIGHT) return [];
-  return findUncoveredSpans(selectTrustedWords(line)).map(({ start, end }) => sliceBox(line.box, start, end));
+  if (scoreLine(line) >= LEGIBLE_SCORE || getBoxHeight(line.box) < MIN_SAMPLE_HEIGHT) return [];
+  return findUncoveredSpans(selectTrustedWords(line))
+    .map(({ start, end }) => sliceBox(line.box, start, end))
+    .filter((box) => getAspectRatio(box) >= MIN_SAMPLE_LENGTH);
 }
 
 /** Runs the primary recognizer until the text that it cannot read is enough for a vote. */
@@ -36,13 +39,13 @@ async function probeLines(reader: LineReader, boxes: CornerPoints[]): Promise<Re
     lines.push(line);
     doubtfulBoxes.push(...(resemblesScript(joinWords(line.words), 'Latn') ? [box] : findIllegibleBoxes(line)));
     const isLongEnough = sumBy(doubtfulBoxes, getAspectRatio) >= SUFFICIENT_PROBE_LENGTH;
-    if (isLongEnough && getAreaShare(doubtfulBoxes, lines) >= 2 * MINOR_AREA_SHARE) break;
+    if (isLongEnough && getWidthShare(doubtfulBoxes, lines) >= 2 * MINOR_SHARE) break;
   }
   return lines;
 }
 
-function getAreaShare(boxes: CornerPoints[], lines: RecognizedLine[]): number {
-  return sumBy(boxes, getArea) / sumBy(lines, ({ box }) => getArea(box));
+function getWidthShare(boxes: CornerPoints[], lines: RecognizedLine[]): number {
+  return sumBy(boxes, getBoxWidth) / sumBy(lines, ({ box }) => getBoxWidth(box));
 }
 
 async function findLookalikePlan(
@@ -55,7 +58,7 @@ async function findLookalikePlan(
     const boxes = lines
       .filter(({ words }) => resemblesScript(joinWords(words), plan.recognizer.script))
       .map(({ box }) => box);
-    if (getAreaShare(boxes, lines) < MINOR_AREA_SHARE) continue;
+    if (getWidthShare(boxes, lines) < MINOR_SHARE) continue;
     for (const box of boxes.slice(0, 2)) {
       const score = await scorePlan(reader, plan, box);
       if (score > bestScore) [bestPlan, bestScore] = [plan, score];
@@ -76,14 +79,19 @@ async function selectAmongScripts(
   if (lookalikePlan) return lookalikePlan;
 
   const illegibleBoxes = lines.flatMap(findIllegibleBoxes);
-  const illegibleShare = getAreaShare(illegibleBoxes, lines);
-  const illegibleWidth = sumBy(lines, (line) => (1 - scoreLine(line)) * sumBy(findIllegibleBoxes(line), getWidth));
+  const illegibleShare = getWidthShare(illegibleBoxes, lines);
+  // The Euclidean norm lets one wide line outweigh several scraps of distant text.
+  const illegibleWidth = Math.hypot(
+    ...lines
+      .filter((line) => findIllegibleBoxes(line).length > 0)
+      .map((line) => (1 - scoreLine(line)) * getBoxWidth(line.box)),
+  );
   const isWide = illegibleWidth >= MIN_ILLEGIBLE_WIDTH * Math.max(reader.image.width, reader.image.height);
-  if (illegibleShare < (isWide ? MINOR_AREA_SHARE : DOMINANT_AREA_SHARE)) return DEFAULT_PLAN;
+  if (illegibleShare < (isWide ? MINOR_SHARE : DOMINANT_SHARE)) return DEFAULT_PLAN;
 
   const scriptPlans = uprightPlans.filter(({ recognizer }) => recognizer.script !== 'Latn');
   const plans =
-    isOrientationKnown || illegibleShare < DOMINANT_AREA_SHARE
+    isOrientationKnown || illegibleShare < DOMINANT_SHARE
       ? scriptPlans
       : [{ isUpsideDown: true }, ...uprightPlans, ...uprightPlans.map((plan) => ({ ...plan, isUpsideDown: true }))];
   const plan = (await runVote(reader, plans, illegibleBoxes)) ?? DEFAULT_PLAN;

@@ -1,5 +1,7 @@
 const CURRENCY_WORDS = [
-  ...Intl.supportedValuesOf('currency'),
+  ...'AED AUD BRL CAD CHF CNY CZK DKK EGP EUR GBP HKD HUF IDR ILS INR JPY KRW MAD MXN MYR NOK NZD PHP PLN RON RSD RUB SAR SEK SGD THB TWD UAH USD VND VNĐ ZAR'.split(
+    ' ',
+  ),
   ...'円 元 원 บาท đ k K kr Kč zł Ft lei Rs Rp RM TL Fr R\\$ руб р грн лв дин रु ر\\.س د\\.إ ريال درهم جنيه دينار ש"ח'.split(
     ' ',
   ),
