@@ -43,7 +43,7 @@ test('zooms a menu and collects tapped rows on an order card in the original wor
     await page.touchscreen.tap(x, y);
     await expect(getButton(page, `Show order (${quantity})`)).toBeVisible();
   }
-  await getButton(page, /^Remove from order: Poulet/).click();
+  await getButton(page, /^Decrease: Poulet/).click();
   await getButton(page, 'Add to order: Vin rouge').click();
   await getButton(page, 'Show order (3)').click();
   await expect(page.getByRole('dialog', { name: 'Your order' })).toHaveText(

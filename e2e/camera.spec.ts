@@ -92,12 +92,14 @@ test('shows a live preview after a tab switch, and releases the camera in betwee
 test('finds no text on a wall, a carpet or a black frame', async ({ page, fakeMedia }) => {
   const canvas = { width: 720, height: 1280, channels: 3, background: 'black' };
   const carpet = sharp({ create: { ...canvas, noise: { type: 'gaussian', mean: 110, sigma: 60 } } }).blur(1);
+  await page.goto('/');
   for (const image of [renderWallScene(), carpet.png().toBuffer(), sharp({ create: canvas }).png().toBuffer()]) {
     await fakeMedia.setCameraImage(await image);
-    await page.goto('/camera');
+    await openTab(page, 'Camera');
     await getShutter(page).click();
     await expect(getVisibleText(page, 'No text found, move closer')).toBeVisible();
     await expect(getShutter(page)).toBeEnabled();
+    await openTab(page, 'More');
   }
 });
 

@@ -34,9 +34,14 @@ export async function visitCameraScreens({ page, fakeMedia }, reviewScreen) {
   await getVisibleText(page, 'No text found, move closer').waitFor();
   await reviewScreen('camera-no-text');
 
+  await page.route(
+    '**/api/translate',
+    (route) => route.fulfill({ json: { detected: 'en', translation: '2 soupes', warnings: ['number_mismatch'] } }),
+    { times: 1 },
+  );
   await choosePhoto(page, await renderMenuScene(), 'image/png');
   await waitForTranslation(page);
-  for (const index of [0, 0, 1])
+  for (const index of [2, 1, 0])
     await getButton(page, /^Add to order/)
       .nth(index)
       .click();

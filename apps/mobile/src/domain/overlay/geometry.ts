@@ -1,5 +1,8 @@
 import type { Point, TextLine } from '@translator-scanner/contracts';
 
+/** In radians. */
+const MAX_ANGLE_NOISE = 0.05;
+
 export interface Size {
   width: number;
   height: number;
@@ -39,6 +42,10 @@ export function getBounds(points: readonly Point[], angle = 0): Bounds {
     );
 }
 
+function getLineCenter({ cornerPoints: [topLeft, , bottomRight] }: TextLine): Point {
+  return [(topLeft[0] + bottomRight[0]) / 2, (topLeft[1] + bottomRight[1]) / 2];
+}
+
 export function getLineBounds(lines: readonly TextLine[], angle = 0): Bounds {
   return getBounds(
     lines.flatMap(({ cornerPoints }) => cornerPoints),
@@ -46,7 +53,7 @@ export function getLineBounds(lines: readonly TextLine[], angle = 0): Bounds {
   );
 }
 
-/** The mean reading direction of `lines` in radians, weighted by squared length because a short line's angle is noisy. */
+/** In radians. Lines are weighted by squared length, because a short line's angle is noisy. */
 export function getReadingAngle(lines: readonly TextLine[]): number {
   const sumExtents = (axis: 0 | 1): number =>
     lines.reduce(
@@ -54,7 +61,15 @@ export function getReadingAngle(lines: readonly TextLine[]): number {
         sum + (end[axis] - start[axis]) * Math.hypot(end[0] - start[0], end[1] - start[1]),
       0,
     );
-  return Math.atan2(sumExtents(1), sumExtents(0));
+  const meanAngle = Math.atan2(sumExtents(1), sumExtents(0));
+  if (lines.length < 2) return meanAngle;
+  // For lines on one row, such as a dish and its price, the direction between their centers is more precise.
+  const [[startX, startY], [endX, endY]] = [getLineCenter(lines[0]!), getLineCenter(lines.at(-1)!)];
+  const rowAngle = Math.atan2(endY - startY, endX - startX);
+  const getHeight = (angle: number): number => createOverlayBox(getLineBounds(lines, angle), angle).height;
+  return Math.abs(rowAngle - meanAngle) < MAX_ANGLE_NOISE && getHeight(rowAngle) < getHeight(meanAngle)
+    ? rowAngle
+    : meanAngle;
 }
 
 /** `bounds` is in the frame whose x axis points along `angle`. */

@@ -33,14 +33,11 @@ export const BlockTranslation = memo(
     if (!overlay) return null;
     const { covers, textBox, padding, text, fontSize, lineHeight, textAlign, direction, backgroundColor } = overlay;
     // The shadow blends the flat color into the photo's uneven lighting.
-    const coverStyle = {
-      backgroundColor,
-      boxShadow: `0 0 ${Math.ceil(padding)}px ${backgroundColor}`,
-    };
+    const boxShadow = `0 0 ${Math.ceil(padding)}px ${backgroundColor}`;
     return (
       <>
         {[...covers, textBox].map((box, index) => (
-          <View key={index} style={[getBoxStyle(box, page), coverStyle]} />
+          <View key={index} style={[getBoxStyle(box, page), { backgroundColor }, box === textBox && { boxShadow }]} />
         ))}
         <View style={[getBoxStyle(textBox, page), styles.textBox]}>
           <Text

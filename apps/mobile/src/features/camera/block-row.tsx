@@ -1,13 +1,12 @@
-import CircleMinus from 'lucide-react-native/icons/circle-minus';
-import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Plus from 'lucide-react-native/icons/plus';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { FrameBlock } from '../../domain/frame-reading';
 import { removePrice, splitMenuRow } from '../../domain/overlay/menu-row';
-import { formatNumber } from '../../i18n/formatting';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
+import { Stepper } from '../../ui/stepper';
 import { SPACING } from '../../ui/theme';
 
 /** Longer text uses the body size. */
@@ -65,20 +64,16 @@ export const BlockRow = memo(function BlockRow({
         )}
       </View>
       {quantity ? (
-        <>
-          <IconButton
-            icon={CircleMinus}
-            label={t('camera.order.remove', { dish })}
-            onPress={() => onQuantityChange(blockIndex, -1)}
-          />
-          <AppText isBold aria-live="polite">
-            {formatNumber(quantity)}
-          </AppText>
-        </>
+        <Stepper
+          label={dish}
+          value={quantity}
+          min={0}
+          onChange={(value) => onQuantityChange(blockIndex, value - quantity)}
+        />
       ) : null}
-      {quantity !== undefined && (
+      {quantity === 0 && (
         <IconButton
-          icon={CirclePlus}
+          icon={Plus}
           label={t('camera.order.add', { dish })}
           onPress={() => onQuantityChange(blockIndex, 1)}
         />

@@ -138,6 +138,20 @@ describe('auto mode', () => {
     expect([getState().view, getState().phase, listTranslations()]).toEqual(['frozen', 'idle', ['en:a']]);
   });
 
+  test('interrupts a translation only for a new scene, and resumes it when its result is frozen', async () => {
+    const { service, session, getState, captureFrame, listTranslations, interruptNextRead } = createSession('a');
+    service.translate.mockReturnValueOnce(new Promise(() => {}));
+    void captureFrame('auto');
+    await expect.poll(() => getState().phase).toBe('translating');
+    expect(session.isReadyForCapture()).toBe(false);
+    session.reportMovement();
+    expect(session.isReadyForCapture()).toBe(true);
+
+    interruptNextRead(() => session.freezeFrame(), 'stale');
+    await captureFrame('auto');
+    await expect.poll(listTranslations).toEqual(['en:a']);
+  });
+
   test('drops a reply for the previous target', async () => {
     const { session, getState, captureFrame, interruptNextRead } = createSession();
     interruptNextRead(() => session.retranslateFrame({ source: 'auto', target: 'fr' }), 'stale');

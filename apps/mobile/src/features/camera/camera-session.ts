@@ -73,8 +73,18 @@ export class CameraSession {
   freezeFrame(): void {
     const { view, phase, reading } = this.store.getState();
     if (view === 'frozen' || !reading) return;
-    if (phase !== 'translating') this.#abortController.abort();
-    this.store.setState({ view: 'frozen', phase: phase === 'translating' ? phase : 'idle' });
+    this.store.setState({ view: 'frozen' });
+    if (phase === 'idle' || phase === 'translating') return;
+    this.#abortController.abort();
+    this.store.setState({ phase: 'idle' });
+    // The aborted capture may have interrupted this result's translation.
+    if (reading.blocks.some(({ translation }) => translation === undefined)) void this.retranslateFrame(reading);
+  }
+
+  /** A long translation does not delay the capture of a new scene. */
+  isReadyForCapture(): boolean {
+    const { phase, view } = this.store.getState();
+    return view !== 'frozen' && (phase === 'idle' || (phase === 'translating' && this.#hasMovedSinceCapture));
   }
 
   reportMovement(): void {

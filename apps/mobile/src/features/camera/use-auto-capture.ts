@@ -6,7 +6,7 @@ import { createSteadinessDetector } from './steadiness-detector';
 
 const CAPTURE_INTERVAL_MS = 3000;
 
-/** Calls `captureFrame` every 3 s while the device is steady, the app is in the foreground and `session` is idle. */
+/** Calls `captureFrame` every 3 s while the device is steady, the app is in the foreground and `session` is ready. */
 export function useAutoCapture(session: CameraSession, isEnabled: boolean, captureFrame: () => void): void {
   const { motionSensor } = useDependencies();
   const onCaptureDue = useEffectEvent(captureFrame);
@@ -16,7 +16,7 @@ export function useAutoCapture(session: CameraSession, isEnabled: boolean, captu
     let lastCaptureTime = -Infinity;
     return motionSensor.subscribe((acceleration) => {
       if (!isSteady(acceleration)) return session.reportMovement();
-      if (session.store.getState().phase !== 'idle' || !focusManager.isFocused()) return;
+      if (!session.isReadyForCapture() || !focusManager.isFocused()) return;
       if (performance.now() - lastCaptureTime < CAPTURE_INTERVAL_MS) return;
       lastCaptureTime = performance.now();
       onCaptureDue();
