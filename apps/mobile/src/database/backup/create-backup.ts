@@ -1,5 +1,5 @@
 import { strToU8 } from 'fflate';
-import type { TaskOptions } from '../../domain/price-import/time-slicer';
+import type { TaskOptions } from '../../domain/time-slicer';
 import { runAndClose } from '../../platform/run-and-close';
 import { createDatabase } from '../database';
 import { listReferencedPaths } from '../stored-files';

@@ -1,4 +1,4 @@
-import { TimeSlicer, type TaskOptions } from '../../domain/price-import/time-slicer';
+import { TimeSlicer, type TaskOptions } from '../../domain/time-slicer';
 
 /** Both methods let the screen render, and reject once the task is aborted. */
 export interface Progress {

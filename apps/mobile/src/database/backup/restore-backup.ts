@@ -1,4 +1,4 @@
-import type { TaskOptions } from '../../domain/price-import/time-slicer';
+import type { TaskOptions } from '../../domain/time-slicer';
 import type { RangeReader } from '../../platform/file-store';
 import type { Database } from '../database';
 import type { MIGRATIONS } from '../migrations';

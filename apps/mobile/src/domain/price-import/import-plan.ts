@@ -7,7 +7,7 @@ import { createRowParser, type ParsedRow, type RejectedRow } from './parse-rows'
 import { inferDecimalSeparator, proposeCurrency, type AmbiguousPrice } from './price-column';
 import type { PriceTable } from './price-table';
 import { proposeColumns } from './propose-columns';
-import { visitInSlices, type TaskOptions } from './time-slicer';
+import { visitInSlices, type TaskOptions } from '../time-slicer';
 
 export interface ImportOptions {
   columns: ColumnMapping;

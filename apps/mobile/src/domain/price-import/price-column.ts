@@ -2,7 +2,7 @@ import { isAmbiguousAmount, parseAmount, type DecimalSeparator } from '../money/
 import { findCurrencies } from '../money/currencies';
 import type { ColumnMapping } from './column-headers';
 import { getSampleValues, type PriceTable } from './price-table';
-import { visitInSlices, type TaskOptions } from './time-slicer';
+import { visitInSlices, type TaskOptions } from '../time-slicer';
 import { getCellText } from './worksheet';
 
 export interface AmbiguousPrice {

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { ImportFileError } from './import-file-error';
-import { TimeSlicer, type TaskOptions } from './time-slicer';
+import { TimeSlicer, type TaskOptions } from '../time-slicer';
 import { isFilledCell, MAX_HEADER_ROW_COUNT, MAX_WORKSHEET_ROW_COUNT } from './worksheet';
 
 /** Without chunks, Papa Parse takes quadratic time on quoted non-ASCII text. */

@@ -4,7 +4,7 @@ import { createPriceTable, type PriceTable } from './price-table';
 import { readCsvRows } from './read-csv';
 import { readXlsxWorksheets } from './read-xlsx';
 import { decodeText, type TextEncoding } from './text-encoding';
-import type { TaskOptions } from './time-slicer';
+import type { TaskOptions } from '../time-slicer';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
 /** XLS or an encrypted workbook, PDF, PNG, JPEG and gzip. */

@@ -2,7 +2,7 @@ import { strFromU8, strToU8, unzipSync, zipSync, type Unzipped } from 'fflate';
 import readXlsxFile, { type Sheet } from 'read-excel-file/universal';
 import { ImportFileError } from './import-file-error';
 import { createSheetXml, splitSharedStrings, splitSheetXml } from './split-sheet-xml';
-import { TimeSlicer, type TaskOptions } from './time-slicer';
+import { TimeSlicer, type TaskOptions } from '../time-slicer';
 import type { Cell, Worksheet } from './worksheet';
 
 const MAX_XML_BYTE_COUNT = 48 * 2 ** 20;

@@ -1,5 +1,5 @@
 import { ImportFileError } from './import-file-error';
-import type { TimeSlicer } from './time-slicer';
+import type { TimeSlicer } from '../time-slicer';
 import { MAX_COLUMN_COUNT, MAX_WORKSHEET_ROW_COUNT } from './worksheet';
 
 const MAX_CELL_COUNT = 4_000_000;

@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { createBackup, type CreatedBackup } from '../../database/backup/create-backup';
 import { restoreBackup, type RestoreOptions } from '../../database/backup/restore-backup';
 import { deleteTemporaryBackupFiles, type BackupStorage } from '../../database/backup/staging';
-import type { TaskOptions } from '../../domain/price-import/time-slicer';
+import type { TaskOptions } from '../../domain/time-slicer';
 import type { RangeReader } from '../../platform/file-store';
 import type { ShareService } from '../../platform/share-service';
 

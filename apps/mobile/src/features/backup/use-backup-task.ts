@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import type { BackupSummary } from '../../database/backup/restore-backup';
 import { useStorage } from '../../database/storage-queries';
-import type { TaskOptions } from '../../domain/price-import/time-slicer';
+import type { TaskOptions } from '../../domain/time-slicer';
 import { useDependencies } from '../../platform/app-dependencies';
 import { pickArchiveUri, restorePickedArchive, shareBackup } from './backup-actions';
 

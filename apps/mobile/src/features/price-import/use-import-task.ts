@@ -1,7 +1,7 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import { createStore, type StoreApi } from 'zustand';
-import type { TaskOptions } from '../../domain/price-import/time-slicer';
+import type { TaskOptions } from '../../domain/time-slicer';
 
 /** Progress is outside React state, so that an update renders only the progress bar. */
 export function useProgressStore(): StoreApi<number> {

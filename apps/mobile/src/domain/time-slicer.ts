@@ -1,4 +1,4 @@
-import { waitForDuration } from '../wait-for-duration';
+import { waitForDuration } from './wait-for-duration';
 
 const SLICE_DURATION_MS = 30;
 
