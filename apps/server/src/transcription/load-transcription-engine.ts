@@ -5,11 +5,11 @@ import { InferenceProcess } from '../inference/inference-process.ts';
 import type { ModelFile } from '../models/model-file.ts';
 import { readManifestEntry } from '../models/model-manifest.ts';
 import { isSteadySound } from './audio/audio-levels.ts';
-import { splitAudioAtPauses } from './audio/split-audio.ts';
 import { DEFAULT_SPEECH_MANIFEST } from './default-speech-models.ts';
 import { buildRoutingTable, speechManifestSchema, type SpeechManifest, type SpeechModel } from './speech-manifest.ts';
 import type { ModelTranscript } from './speech-model-session.ts';
 import type { SpeechWorker, SpeechWorkerOptions } from './speech-worker.ts';
+import { transcribeInChunks } from './transcribe-in-chunks.ts';
 import { transcribeWithRetry } from './transcribe-with-retry.ts';
 import { SAMPLE_RATE, type TranscriptionEngine, type TranscriptionRequest } from './transcription-engine.ts';
 
@@ -74,18 +74,17 @@ export async function loadTranscriptionEngine(
       const models = routingTable.get(language);
       if (!models?.[0]) throw new ApiError('unsupported_language', `No speech model supports language "${language}"`);
       const { maxChunkSeconds } = models.find((model) => !model.skipsLongerAudio) ?? models[0];
-      const texts: string[] = [];
-      for (const chunk of splitAudioAtPauses(clipSamples, maxChunkSeconds)) {
+      const texts = await transcribeInChunks(clipSamples, maxChunkSeconds, async (chunk) => {
         const speechRange = !isSteadySound(chunk) && (await speechProcess.callMethod('findSpeechRange', chunk, signal));
-        if (!speechRange) continue;
+        if (!speechRange) return '';
         const samples = chunk.slice(...speechRange);
         const attempts = models
           .filter((model) => !model.skipsLongerAudio || samples.length <= model.maxChunkSeconds * SAMPLE_RATE)
           .map((model) => () => runModel(model, { samples, language }, signal));
-        texts.push(await transcribeWithRetry(attempts, { language, languageDetector }));
-      }
+        return transcribeWithRetry(attempts, { language, languageDetector });
+      });
       signal.throwIfAborted();
-      return texts.filter(Boolean).join(SCRIPTS_WITHOUT_SPACES.has(findLanguage(language)?.script) ? '' : ' ');
+      return texts.join(SCRIPTS_WITHOUT_SPACES.has(findLanguage(language)?.script) ? '' : ' ');
     },
     close: () => speechProcess.close(),
   };

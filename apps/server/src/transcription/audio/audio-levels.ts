@@ -39,6 +39,13 @@ export function isSteadySound(samples: Float32Array): boolean {
   });
 }
 
+/** Returns the duration of the frames that are within 20 dB of the peak level and 6 dB above the background. */
+export function measureActiveSeconds(samples: Float32Array): number {
+  const { peakLevel, backgroundLevel } = measureLevels(samples);
+  const minLevel = Math.max(peakLevel / 10, backgroundLevel * 2);
+  return (computeFrameLevels(samples).filter((level) => level > minLevel).length * FRAME_SAMPLE_COUNT) / SAMPLE_RATE;
+}
+
 /** Scales the loudest syllables to a fixed level. Unlike peak normalization, a click does not limit the gain. */
 export function normalizeLevel(samples: Float32Array): Float32Array {
   const gain = TARGET_LEVEL / Math.max(measureLevels(samples).peakLevel, SILENCE_LEVEL);
