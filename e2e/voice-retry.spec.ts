@@ -34,7 +34,7 @@ test('resumes from the last good step after a failure of each step', async ({ pa
   await getButton(bubble, 'Retry').click();
   await expect(bubble).toContainText('(es) Hello');
   expect(requestPaths).toEqual(['translate']);
-  expect(await readTurns(page)).toMatchObject([{ status: 'done', error: null }]);
+  await expect.poll(() => readTurns(page)).toMatchObject([{ status: 'done', error: null }]);
 });
 
 test('fails a turn when the app closes, and uploads it again if its job has expired', async ({ page }) => {
@@ -44,6 +44,7 @@ test('fails a turn when the app closes, and uploads it again if its job has expi
   await page.goto('/voice');
   await recordTurn(page);
   await expect(page.getByRole('article')).toContainText('Transcribing…');
+  await expect.poll(() => readTurns(page)).toMatchObject([{ status: 'transcribing' }]);
 
   await page.goto('/voice');
   await getButton(page, 'Open last conversation').click();

@@ -29,10 +29,11 @@ test('Acceptance 5: Voice exchange', async ({ page, fakeMedia }) => {
   // t5-small has no Italian, so the backend's fake engine answers this direction.
   const translation = `(it) ${SPOKEN_SENTENCE}`;
   await expect(getVisibleText(bubble, translation)).toBeVisible();
-  const turns = await readTurns(page);
-  expect(turns).toMatchObject([{ side: 'A', status: 'done', transcript: SPOKEN_SENTENCE, translation, error: null }]);
+  await expect
+    .poll(() => readTurns(page))
+    .toMatchObject([{ side: 'A', status: 'done', transcript: SPOKEN_SENTENCE, translation, error: null }]);
   expect(await executeSql(page, 'SELECT langA, langB FROM conversations')).toEqual([{ langA: 'en', langB: 'it' }]);
-  expect(await listStoredFiles(page)).toEqual([turns[0].audioPath]);
+  expect(await listStoredFiles(page)).toEqual([(await readTurns(page))[0].audioPath]);
 });
 
 test('translates speech into real French and speaks it', async ({ page, fakeMedia }) => {
@@ -106,9 +107,9 @@ test('translates a corrected transcript again and keeps it saved', async ({ page
   await getButton(page, 'Translate again').click();
 
   await expect(page.getByRole('article')).toContainText(FRENCH_SENTENCE);
-  expect(await executeSql(page, 'SELECT sourceText, saved FROM translations')).toEqual([
-    { sourceText: SPOKEN_SENTENCE, saved: 1 },
-  ]);
+  await expect
+    .poll(() => executeSql(page, 'SELECT sourceText, saved FROM translations'))
+    .toEqual([{ sourceText: SPOKEN_SENTENCE, saved: 1 }]);
 
   await getButton(page, 'Correct the text').click();
   await getButton(page, 'Delete').click();

@@ -1,30 +1,27 @@
 import { ChunkedTranslation } from '../../api/chunked-translation';
 import { retryWhileModelLoads } from '../../api/retry-while-model-loads';
 import { isServiceError, ServiceError } from '../../api/service-error';
-import {
-  completeVoiceTurn,
-  deleteVoiceTurn,
-  updateVoiceTurn,
-  VOICE_TABLES,
-  type VoiceTurn,
-} from '../../database/voice-repository';
+import { completeVoiceTurn, deleteVoiceTurn, updateVoiceTurn, type VoiceTurn } from '../../database/voice-repository';
 import { reduceTurn, type TurnEvent } from '../../domain/voice/turn-state';
-import type { TurnContext } from './turn-context';
+import type { ActiveTurn, TurnContext } from './turn-context';
 
 /** Performs the request that each status calls for, and stores every transition. */
 class TurnProcessor {
   readonly #context: TurnContext;
+  readonly #activeTurn: ActiveTurn;
   readonly #signal: AbortSignal;
   #turn: VoiceTurn;
-  #pendingWrite: Promise<void> = Promise.resolve();
+  #pendingWrite: Promise<unknown> = Promise.resolve();
 
-  constructor(context: TurnContext, turn: VoiceTurn, signal: AbortSignal) {
+  constructor(context: TurnContext, activeTurn: Required<ActiveTurn>) {
     this.#context = context;
-    this.#turn = turn;
-    this.#signal = signal;
+    this.#activeTurn = activeTurn;
+    this.#signal = activeTurn.abortController.signal;
+    this.#turn = activeTurn.turn;
   }
 
   async runRemainingSteps(initialEvent?: TurnEvent): Promise<VoiceTurn> {
+    this.#publishTurn(this.#turn);
     if (initialEvent) this.#applyEvent(initialEvent);
     try {
       if (this.#turn.status === 'transcribing') await this.#resumeJob();
@@ -37,14 +34,20 @@ class TurnProcessor {
     return this.#turn;
   }
 
+  #publishTurn(turn: VoiceTurn): void {
+    this.#activeTurn.turn = turn;
+    this.#context.onTransition(turn);
+  }
+
   /** The write overlaps the next request. It may fail, because each later write stores the whole state. */
   #applyEvent(event: TurnEvent): void {
     const turn = reduceTurn(this.#turn, event);
     if (turn === this.#turn) return;
     this.#turn = turn;
+    this.#publishTurn(turn);
     this.#pendingWrite = this.#pendingWrite
       .then(() => updateVoiceTurn(this.#context.storage, turn))
-      .then(() => this.#context.onChange(['voiceTurns']))
+
       .catch(() => undefined);
   }
 
@@ -83,6 +86,7 @@ class TurnProcessor {
       },
     );
     const completedTurn = reduceTurn(this.#turn, { type: 'translated', translation: result.translation });
+    this.#publishTurn(completedTurn);
     await this.#pendingWrite;
     await completeVoiceTurn(storage, completedTurn, result.warnings);
     this.#turn = completedTurn;
@@ -98,17 +102,16 @@ export async function processTurn(
   turn: VoiceTurn,
   initialEvent?: TurnEvent,
 ): Promise<VoiceTurn | undefined> {
-  const { storage, activeTurns, onChange } = context;
+  const { storage, activeTurns, onRowsChanged } = context;
   if (activeTurns.has(turn.id)) return undefined;
-  const abortController = new AbortController();
-  activeTurns.set(turn.id, abortController);
-  onChange(['voiceTurns']);
+  const activeTurn = { turn, abortController: new AbortController() };
+  activeTurns.set(turn.id, activeTurn);
   try {
-    const finalTurn = await new TurnProcessor(context, turn, abortController.signal).runRemainingSteps(initialEvent);
+    const finalTurn = await new TurnProcessor(context, activeTurn).runRemainingSteps(initialEvent);
     if (finalTurn.error === 'noSpeech') await deleteVoiceTurn(storage, finalTurn);
     return finalTurn;
   } finally {
     activeTurns.delete(turn.id);
-    onChange(VOICE_TABLES);
+    onRowsChanged();
   }
 }

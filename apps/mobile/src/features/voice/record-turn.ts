@@ -12,7 +12,7 @@ import {
 import { reduceTurn } from '../../domain/voice/turn-state';
 import { readBytes } from '../../platform/file-store';
 import { AUDIO_BYTES_PER_MS, type RecordedClip } from './record-clip';
-import { failIfInterrupted, type TurnContext } from './turn-context';
+import { resolveTurnState, type TurnContext } from './turn-context';
 
 /** The name derives from the turn, so that the partial file can be found after a crash. */
 function getRecorderFileName({ id }: VoiceTurn): string {
@@ -32,12 +32,13 @@ function storeAudio(storage: AppStorage, turn: VoiceTurn, content: Uint8Array): 
  * A failure, or a clip below the minimum duration (which returns undefined), leaves no row and no file.
  */
 export async function recordTurn(
-  { storage, activeTurns, onChange }: TurnContext,
+  { storage, activeTurns, onRowsChanged }: TurnContext,
   newTurn: NewVoiceTurn,
   captureClip: (fileName: string, turn: VoiceTurn) => Promise<RecordedClip>,
 ): Promise<VoiceTurn | undefined> {
   const turn = await insertVoiceTurn(storage, newTurn);
-  activeTurns.set(turn.id, new AbortController());
+  activeTurns.set(turn.id, { turn });
+  onRowsChanged();
   let clip: RecordedClip | undefined;
   let recordedTurn: VoiceTurn | undefined;
   try {
@@ -52,7 +53,7 @@ export async function recordTurn(
         deleteVoiceTurn(storage, turn),
         deleteStoredFiles(storage, [getRecorderFileName(turn)]),
       ]);
-      onChange(['voiceTurns', 'conversations']);
+      onRowsChanged();
     }
     activeTurns.delete(turn.id);
   }
@@ -69,11 +70,11 @@ async function recoverRecorderFile(storage: AppStorage, turn: VoiceTurn): Promis
 
 /** Marks the turns that an earlier process left pending as failed, and keeps the audio that they had recorded. */
 export async function recoverInterruptedTurns(context: TurnContext): Promise<void> {
-  const { storage, activeTurns, onChange } = context;
+  const { storage, activeTurns, onRowsChanged } = context;
   const turns = (await listPendingVoiceTurns(storage)).filter(({ id }) => !activeTurns.has(id));
   for (const turn of turns) {
     const recoveredTurn = turn.status === 'recording' ? await recoverRecorderFile(storage, turn) : turn;
-    await updateVoiceTurn(storage, failIfInterrupted(context, recoveredTurn));
-    onChange(['voiceTurns']);
+    await updateVoiceTurn(storage, resolveTurnState(context, recoveredTurn));
+    onRowsChanged();
   }
 }

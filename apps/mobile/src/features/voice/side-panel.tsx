@@ -46,7 +46,9 @@ function ReceivedTranslation({ turn }: { turn: ListedVoiceTurn }): ReactNode {
 export function SidePanel({ side, conversation, controls, children }: SidePanelProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const [turn] = conversation.turns;
+  const [latestTurn] = conversation.turns;
+  // An error is for the phone's owner, who reads the interface language.
+  const turn = side === 'B' && latestTurn?.status === 'failed' ? undefined : latestTurn;
   const isListener = turn !== undefined && turn.side !== side;
   return (
     <View
@@ -62,12 +64,12 @@ export function SidePanel({ side, conversation, controls, children }: SidePanelP
       >
         {!turn && <MessagesSquare size={40} color={colors.fieldBorder} />}
         {isListener && <ReceivedTranslation turn={turn} />}
-        {!isListener && turn?.transcript ? (
+        {!isListener && turn?.transcript && turn.status !== 'failed' ? (
           <AppText variant="translation" color="textSecondary" language={turn.sourceLang}>
             {turn.transcript}
           </AppText>
         ) : null}
-        {turn && (side === 'A' || turn.status !== 'failed') && <TurnStatusView turn={turn} controls={controls} />}
+        {turn && <TurnStatusView turn={turn} controls={controls} />}
       </ScrollView>
       {children}
     </View>

@@ -1,5 +1,6 @@
 import Copy from 'lucide-react-native/icons/copy';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -28,6 +29,13 @@ function TurnBubbleView({ turn, controls }: TurnBubbleProps): ReactNode {
   const { t } = useTranslation();
   const { side, status, sourceLang, targetLang, transcript, translation } = turn;
   const direction = formatLanguagePair(sourceLang, targetLang);
+  const correctionButton = transcript !== '' && (
+    <IconButton
+      icon={Pencil}
+      label={t('voice.correct')}
+      onPress={() => controls.openDialog({ kind: 'correct', turn })}
+    />
+  );
   return (
     <Card
       role="article"
@@ -35,9 +43,21 @@ function TurnBubbleView({ turn, controls }: TurnBubbleProps): ReactNode {
       color={side === 'A' ? 'accentSurface' : 'surface'}
       style={[styles.bubble, styles[side], status === 'failed' && styles.failed]}
     >
-      <AppText variant="caption" color="accent" isBold>
-        {direction}
-      </AppText>
+      <View style={styles.header}>
+        <AppText variant="caption" color="accent" isBold style={styles.direction}>
+          {direction}
+        </AppText>
+        {status === 'failed' && (
+          <View style={styles.headerActions}>
+            {correctionButton}
+            <IconButton
+              icon={Trash}
+              label={t('common.delete')}
+              onPress={() => controls.openDialog({ kind: 'delete', turn })}
+            />
+          </View>
+        )}
+      </View>
       {transcript ? (
         <AppText selectable variant="secondary" color="textSecondary" language={sourceLang}>
           {transcript}
@@ -59,11 +79,7 @@ function TurnBubbleView({ turn, controls }: TurnBubbleProps): ReactNode {
           <View style={styles.actions}>
             <SpeakButton text={translation} language={targetLang} />
             <View style={styles.spacer} />
-            <IconButton
-              icon={Pencil}
-              label={t('voice.correct')}
-              onPress={() => controls.openDialog({ kind: 'correct', turn })}
-            />
+            {correctionButton}
             <IconButton icon={Copy} label={t('common.copy')} onPress={() => copyText(translation)} />
             <SaveButton translationId={turn.translationId ?? ''} />
           </View>
@@ -83,7 +99,10 @@ const styles = StyleSheet.create({
   bubble: { minWidth: 232, maxWidth: '90%', paddingTop: SPACING.md, gap: SPACING.xs + 2 },
   A: { alignSelf: 'flex-start', borderBottomStartRadius: SPACING.xs },
   B: { alignSelf: 'flex-end', borderBottomEndRadius: SPACING.xs },
-  failed: { maxWidth: '100%' },
+  failed: { width: '100%', maxWidth: '100%' },
+  header: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  direction: { flexShrink: 1 },
+  headerActions: { flexDirection: 'row', marginVertical: -SPACING.sm, marginEnd: -SPACING.md },
   actions: { flexDirection: 'row', marginHorizontal: -SPACING.md, marginTop: -SPACING.xs, marginBottom: -SPACING.md },
   spacer: { flex: 1 },
 });

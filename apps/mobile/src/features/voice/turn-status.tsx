@@ -1,18 +1,25 @@
+import type { ParseKeys } from 'i18next';
 import X from 'lucide-react-native/icons/x';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ServiceError, type ServiceErrorKind } from '../../api/service-error';
 import type { VoiceTurn } from '../../database/voice-repository';
 import { getRetryStatus } from '../../domain/voice/turn-state';
 import { AppText } from '../../ui/app-text';
 import { Banner } from '../../ui/banner';
-import type { Action } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { SPACING, useColors } from '../../ui/theme';
+import { ServiceErrorBanner } from '../server/service-error-banner';
 import type { TurnActions } from './use-turn-actions';
 
-const SERVER_SETTING_ERRORS = ['unreachable', 'unauthorized', 'engineUnavailable'];
+/** Every other error code is a `ServiceErrorKind`. */
+const ERROR_MESSAGE_KEYS: Record<string, ParseKeys> = {
+  interrupted: 'voice.turnErrors.interrupted',
+  recordingLost: 'voice.turnErrors.recordingLost',
+  transcriptionFailed: 'voice.turnErrors.transcriptionFailed',
+  deviceFailure: 'errors.deviceFailure',
+};
 
 export interface TurnDialog {
   kind: 'correct' | 'delete';
@@ -45,17 +52,12 @@ export function TurnStatusView({ turn, controls }: { turn: VoiceTurn; controls: 
     );
   }
 
-  const actions: Action[] = [
-    { label: t('common.delete'), onPress: () => controls.openDialog({ kind: 'delete', turn }) },
-  ];
-  if (SERVER_SETTING_ERRORS.includes(turn.error ?? '')) {
-    actions.unshift({ label: t('server.settingsLink'), onPress: () => router.push('/server') });
-  }
-  if (getRetryStatus(turn)) {
-    actions.push({ label: t('common.retry'), onPress: () => controls.submitTurn(turn, { type: 'retried' }) });
-  }
-  const message = t([`voice.turnErrors.${turn.error}`, `errors.${turn.error}`], { defaultValue: t('errors.refused') });
-  return <Banner tone="danger" message={message} actions={actions} />;
+  const retryTurn = (): void => controls.submitTurn(turn, { type: 'retried' });
+  const messageKey = ERROR_MESSAGE_KEYS[turn.error ?? ''];
+  if (!messageKey)
+    return <ServiceErrorBanner error={new ServiceError(turn.error as ServiceErrorKind)} onRetry={retryTurn} />;
+  const actions = getRetryStatus(turn) ? [{ label: t('common.retry'), onPress: retryTurn }] : [];
+  return <Banner tone="danger" message={t(messageKey)} actions={actions} />;
 }
 
 const styles = StyleSheet.create({

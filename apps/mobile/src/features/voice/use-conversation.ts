@@ -1,10 +1,9 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useMemo, useState } from 'react';
-import { usePagedStorageQuery } from '../../database/storage-queries';
-import { listVoiceTurns, VOICE_TABLES, type ListedVoiceTurn } from '../../database/voice-repository';
+import type { ListedVoiceTurn } from '../../database/voice-repository';
 import { getSideLanguages, type Side, type SideLanguages } from '../../domain/voice/conversation-sides';
-import { failIfInterrupted } from './turn-context';
+import { useTurnsQuery } from './turn-queries';
 import { useTurnContext } from './use-turn-context';
 import { useLastSideLanguages } from './voice-settings';
 
@@ -27,10 +26,7 @@ export interface Conversation {
 export function useConversation(): Conversation {
   const { conversationId: id } = useLocalSearchParams<RouteParams>();
   const navigation = useNavigation<{ setParams: (params: RouteParams) => void }>();
-  const context = useTurnContext();
-  const query = usePagedStorageQuery(VOICE_TABLES, ['voiceTurns', id], async (storage, range) =>
-    id ? (await listVoiceTurns(storage, id, range)).map((turn) => failIfInterrupted(context, turn)) : [],
-  );
+  const query = useTurnsQuery(useTurnContext(), id);
   const turns = useMemo(
     () => query.data?.filter(({ status, error }) => status !== 'recording' && error !== 'noSpeech') ?? [],
     [query.data],

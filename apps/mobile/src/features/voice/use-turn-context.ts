@@ -1,9 +1,11 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
 import { invalidateTables, useStorage } from '../../database/storage-queries';
+import { VOICE_TABLES } from '../../database/voice-repository';
 import { useDependencies } from '../../platform/app-dependencies';
 import { recoverInterruptedTurns } from './record-turn';
 import type { TurnContext } from './turn-context';
+import { updateCachedTurn } from './turn-queries';
 
 // A turn keeps running after its screen closes.
 const activeTurns: TurnContext['activeTurns'] = new Map();
@@ -18,7 +20,8 @@ export function useTurnContext(): TurnContext {
       transcriptionService,
       translationService,
       activeTurns,
-      onChange: (tables) => void invalidateTables(queryClient, tables),
+      onTransition: (turn) => updateCachedTurn(queryClient, turn),
+      onRowsChanged: () => void invalidateTables(queryClient, VOICE_TABLES),
     }),
     [storage, transcriptionService, translationService, queryClient],
   );
