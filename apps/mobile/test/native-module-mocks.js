@@ -6,7 +6,16 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('@shopify/react-native-skia', () => require('@shopify/react-native-skia/lib/commonjs/skia/types'));
 
-jest.mock('expo-audio', () => ({ setAudioModeAsync: jest.fn() }));
+jest.mock('expo-audio', () => ({ getRecordingPermissionsAsync: async () => ({ granted: true }) }));
+jest.mock('expo-camera', () => {
+  const permission = { granted: true, status: 'granted' };
+  const getPermission = async () => permission;
+  return {
+    ...jest.requireActual('expo-camera'),
+    useCameraPermissions: () => [permission, getPermission, getPermission],
+  };
+});
+jest.mock('@siteed/audio-studio', () => ({ useAudioRecorder: () => ({}) }));
 jest.mock('@op-engineering/op-sqlite', () => ({
   open() {
     const database = require('../../../dev/testing/test-storage').createNodeSqlDatabase();

@@ -1,7 +1,8 @@
 import type { EngineName } from '@translator-scanner/contracts';
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { create } from 'zustand';
 import { formatNumber } from '../../i18n/formatting';
 import { AppText } from '../../ui/app-text';
 import { Banner } from '../../ui/banner';
@@ -9,6 +10,8 @@ import { ProgressBar } from '../../ui/progress-bar';
 import { isEngineStarting, useServerHealth } from './server-queries';
 
 const SLOW_REQUEST_MS = 2000;
+
+const useDismissedNotices = create<Partial<Record<EngineName, boolean>>>(() => ({}));
 
 interface EngineStatusBannerProps {
   engineName: EngineName;
@@ -24,7 +27,7 @@ function formatMegabytes(byteCount: number): string {
 export function EngineStatusBanner({ engineName, isRequestPending }: EngineStatusBannerProps): ReactNode {
   const { t } = useTranslation();
   const { data, isError, refetch } = useServerHealth();
-  const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
+  const isNoticeDismissed = useDismissedNotices((notices) => notices[engineName]);
   useEffect(() => {
     if (!isRequestPending) return;
     const timer = setTimeout(() => void refetch(), SLOW_REQUEST_MS);
@@ -54,7 +57,7 @@ export function EngineStatusBanner({ engineName, isRequestPending }: EngineStatu
   return (
     <Banner
       message={t('server.smallModel', { model })}
-      actions={[{ label: t('server.dismiss'), onPress: () => setIsNoticeDismissed(true) }]}
+      actions={[{ label: t('server.dismiss'), onPress: () => useDismissedNotices.setState({ [engineName]: true }) }]}
     >
       <AppText variant="caption" color="textSecondary">
         {notice}
