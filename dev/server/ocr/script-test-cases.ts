@@ -12,7 +12,7 @@ const AUTOMATIC_SIGNS = {
   'upper-case Vietnamese': 'LỐI THOÁT HIỂM',
   Russian: 'Выход в город закрыт',
   'upper-case Russian': 'АПТЕКА',
-  'another upper-case Russian': 'ВХОД',
+  'Russian with one distinctive letter': 'БАНК',
   'Russian that looks like Latin': 'РЕСТОРАН',
   'Latin that looks like Russian': 'TAKE ME HOME',
   Ukrainian: 'Вхід до їдальні зачинено',

@@ -16,6 +16,7 @@ const MAX_HEIGHT_RATIO = 1.5;
 const MAX_COLOR_DISTANCE = 170;
 
 const SENTENCE_END_PATTERN = /[\p{Sentence_Terminal}:]["'”’»」』)]*$/u;
+const RUNNING_TEXT_PATTERN = /^\p{Ll}\S*( \S+){6}/u;
 const LIST_MARKER_PATTERN = /^([•·●○■□▪◆*・]|[-–] |\(?\p{Nd}{1,2}[.)] )/u;
 
 interface RowPair {
@@ -81,7 +82,9 @@ function estimateFirstWordWidth(row: Row): number {
 
 /** `stackPairs` are the pairs near `pair` in the same column, itself included. */
 function continuesParagraph({ upper, lower, pitch, indent }: RowPair, stackPairs: RowPair[]): boolean {
-  if (upper.hasPrice || LIST_MARKER_PATTERN.test(lower.text)) return false;
+  // Running text may have an amount at the end of a line.
+  const isMenuRow = upper.hasPrice && (upper.lines.length > 1 || !RUNNING_TEXT_PATTERN.test(upper.text));
+  if (isMenuRow || LIST_MARKER_PATTERN.test(lower.text)) return false;
   if (
     pitch >
     MAX_PITCH_RATIO *

@@ -1,3 +1,5 @@
+import { parse } from 'yaml';
+import { z } from 'zod';
 import { sumBy } from '../statistics.ts';
 import type { Word } from './line-recognizer.ts';
 
@@ -11,6 +13,15 @@ interface Glyph {
   text: string;
   probability: number;
   stepIndex: number;
+}
+
+const modelConfigurationSchema = z.object({ PostProcess: z.object({ character_dict: z.array(z.string()) }) });
+
+/** Returns the output classes: the blank, the dictionary, then a space. */
+export function parseClasses(configurationYaml: string): string[] {
+  // The failsafe schema keeps entries such as `y`, `1` and `~` as strings.
+  const { PostProcess } = modelConfigurationSchema.parse(parse(configurationYaml, { schema: 'failsafe' }));
+  return ['', ...PostProcess.character_dict, ' '];
 }
 
 function findBestClassIndex(probabilities: Float32Array): number {

@@ -1,4 +1,4 @@
-import type { ScriptCode } from '@translator-scanner/contracts';
+import { getBoxWidth, type CornerPoints, type ScriptCode } from '@translator-scanner/contracts';
 import { getAspectRatio } from '../geometry.ts';
 import { sumBy } from '../statistics.ts';
 import { computeConfidence, joinWords, type RecognizedLine, type Word } from './line-recognizer.ts';
@@ -32,6 +32,10 @@ export function scoreLine(line: RecognizedLine): number {
 /** Keeps the words that the primary recognizer is unlikely to have produced from another script. */
 export function selectTrustedWords({ box, words }: RecognizedLine): RecognizedLine {
   return { box, words: words.filter(({ text, confidence }) => confidence >= TRUSTED_SCORE && text.length > 2) };
+}
+
+export function getWidthShare(boxes: CornerPoints[], lines: RecognizedLine[]): number {
+  return sumBy(boxes, getBoxWidth) / sumBy(lines, ({ box }) => getBoxWidth(box));
 }
 
 export function countScriptLetters(text: string, script: ScriptCode): number {

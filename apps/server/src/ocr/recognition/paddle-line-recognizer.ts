@@ -1,13 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import type { CornerPoints } from '@translator-scanner/contracts';
-import { parse } from 'yaml';
-import { z } from 'zod';
 import { getAspectRatio } from '../geometry.ts';
 import { countStrokes } from '../image/count-strokes.ts';
 import { cropBox } from '../image/crop-box.ts';
 import type { RgbImage } from '../image/rgb-image.ts';
 import { loadImageModel } from '../onnx-model.ts';
-import { decodeCtc } from './ctc-decoder.ts';
+import { decodeCtc, parseClasses } from './ctc-decoder.ts';
 import type { LineRecognizer } from './line-recognizer.ts';
 
 const NORMALIZATION = { means: [0.5, 0.5, 0.5], standardDeviations: [0.5, 0.5, 0.5] };
@@ -18,19 +16,10 @@ const MAX_INPUT_WIDTH = 4800;
 const WIDTH_PER_STROKE = 8.5;
 const MIN_WIDTH_SCALE = 0.65;
 
-const modelConfigurationSchema = z.object({ PostProcess: z.object({ character_dict: z.array(z.string()) }) });
-
 export interface RecognizerPaths {
   model: string;
   /** The model's `inference.yml`. */
   configuration: string;
-}
-
-/** Returns the output classes: the blank, the dictionary, then a space. */
-export function parseClasses(configurationYaml: string): string[] {
-  // The failsafe schema keeps entries such as `y`, `1` and `~` as strings.
-  const { PostProcess } = modelConfigurationSchema.parse(parse(configurationYaml, { schema: 'failsafe' }));
-  return ['', ...PostProcess.character_dict, ' '];
 }
 
 /** Recognition time is proportional to the width, so a line is narrowed as far as its strokes stay apart. */

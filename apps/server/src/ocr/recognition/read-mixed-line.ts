@@ -5,8 +5,10 @@ import { isRightToLeftText } from '../text-direction.ts';
 import type { LineReader } from './line-reader.ts';
 import { joinWords, type RecognizedLine } from './line-recognizer.ts';
 import { countScriptLetters, findUncoveredSpans, scoreLine, selectTrustedWords, TRUSTED_SCORE } from './line-score.ts';
-import { resemblesScript } from './lookalike-scripts.ts';
+import { hasOnlyHomoglyphs, resemblesScript } from './lookalike-scripts.ts';
 import type { ScriptRecognizer } from './recognizer-set.ts';
+
+const MIN_HOMOGLYPH_SCORE = 0.85;
 
 /** Keeps the words of `line` and reads the spans between them with `recognizer`. */
 async function fillUncoveredSpans(
@@ -43,7 +45,12 @@ export async function readMixedLine(
   if (hasScriptLetters && scoreLine(scriptLine) >= TRUSTED_SCORE) return scriptLine;
 
   const primaryLine = await reader.readBox(box);
-  if (hasScriptLetters && resemblesScript(joinWords(primaryLine.words), recognizer.script)) return scriptLine;
+  const primaryText = joinWords(primaryLine.words);
+  const isHomoglyphText =
+    ['Cyrl', 'Grek'].includes(recognizer.script) &&
+    hasOnlyHomoglyphs(primaryText) &&
+    scoreLine(scriptLine) >= MIN_HOMOGLYPH_SCORE;
+  if (hasScriptLetters && (isHomoglyphText || resemblesScript(primaryText, recognizer.script))) return scriptLine;
   if (scoreLine(primaryLine) >= TRUSTED_SCORE) return primaryLine;
 
   const candidates = [scriptLine, primaryLine];

@@ -19,7 +19,7 @@ const SUFFICIENT_SCORE = 0.9;
 const MIN_CONFIDENCES = [0.9, 0.8, 0.7];
 const MIN_LONE_HAN_CONFIDENCE = 0.97;
 /** Applies to words in the selected script, for which Tesseract reports lower confidences. */
-const MIN_SCRIPT_CONFIDENCE = 0.58;
+const MIN_SCRIPT_CONFIDENCE = 0.55;
 const MAX_LINE_COUNT = 1000;
 const LINE_CONCURRENCY = 2;
 

@@ -9,6 +9,7 @@ import { NEUTRAL_SCORE, orientBox, scorePlan, type ReadingPlan } from './script-
 const SAMPLE_LINE_COUNT = 4;
 /** A line with a letter that the model lacks scores lower than this. */
 const FLAWLESS_SCORE = 0.99;
+const DISTINCTIVE_LETTER_BONUS = 0.015;
 const MIN_SCORE_GAIN = 0.015;
 
 /** Replaces the vote's model by the script's dedicated recognizer, or by the model of a language that fits better. */
@@ -35,8 +36,12 @@ export async function refinePlan(reader: LineReader, plan: ReadingPlan, boxes: C
     let hasDistinctiveLetter = false;
     for (const { box, score } of worstSamples) {
       const line = await reader.readBox(orientBox(box, plan), recognizer);
-      hasDistinctiveLetter ||= Boolean(recognizer.distinctiveLetterPattern?.test(joinWords(line.words)));
-      candidate.scoreGain += scoreScriptLine(line, recognizer.script) - score;
+      const letterCount = Array.from(joinWords(line.words)).filter((letter) =>
+        recognizer.distinctiveLetterPattern?.test(letter),
+      ).length;
+      hasDistinctiveLetter ||= letterCount > 0;
+      candidate.scoreGain +=
+        scoreScriptLine(line, recognizer.script) - score + Math.min(2, letterCount) * DISTINCTIVE_LETTER_BONUS;
       if (candidate.scoreGain < 0) break;
     }
     if (hasDistinctiveLetter) candidates.push(candidate);

@@ -1,16 +1,16 @@
 import { getBoxHeight, getBoxWidth, type CornerPoints } from '@translator-scanner/contracts';
 import { getAspectRatio, sliceBox } from '../geometry.ts';
 import { sumBy } from '../statistics.ts';
+import { findLookalikePlan } from './find-lookalike-plan.ts';
 import type { LineReader } from './line-reader.ts';
 import { joinWords, type RecognizedLine } from './line-recognizer.ts';
-import { findUncoveredSpans, scoreLine, selectTrustedWords } from './line-score.ts';
+import { findUncoveredSpans, getWidthShare, scoreLine, selectTrustedWords } from './line-score.ts';
 import { resemblesScript } from './lookalike-scripts.ts';
 import { findLanguageRecognizer, type ScriptRecognizer } from './recognizer-set.ts';
 import { refinePlan } from './refine-plan.ts';
 import { orientBox, runVote, scorePlan, type ReadingPlan } from './script-vote.ts';
 
 const LEGIBLE_SCORE = 0.8;
-const MIN_LOOKALIKE_SCORE = 0.85;
 /** In pixels. Smaller text is illegible in any script, so it says nothing about the script. */
 const MIN_SAMPLE_HEIGHT = 16;
 /** In line heights. */
@@ -42,29 +42,6 @@ async function probeLines(reader: LineReader, boxes: CornerPoints[]): Promise<Re
     if (isLongEnough && getWidthShare(doubtfulBoxes, lines) >= 2 * MINOR_SHARE) break;
   }
   return lines;
-}
-
-function getWidthShare(boxes: CornerPoints[], lines: RecognizedLine[]): number {
-  return sumBy(boxes, getBoxWidth) / sumBy(lines, ({ box }) => getBoxWidth(box));
-}
-
-async function findLookalikePlan(
-  reader: LineReader,
-  lines: RecognizedLine[],
-  plans: Required<ReadingPlan>[],
-): Promise<ReadingPlan | undefined> {
-  let [bestPlan, bestScore]: [ReadingPlan | undefined, number] = [undefined, MIN_LOOKALIKE_SCORE];
-  for (const plan of plans) {
-    const boxes = lines
-      .filter(({ words }) => resemblesScript(joinWords(words), plan.recognizer.script))
-      .map(({ box }) => box);
-    if (getWidthShare(boxes, lines) < MINOR_SHARE) continue;
-    for (const box of boxes.slice(0, 2)) {
-      const score = await scorePlan(reader, plan, box);
-      if (score > bestScore) [bestPlan, bestScore] = [plan, score];
-    }
-  }
-  return bestPlan;
 }
 
 async function selectAmongScripts(
