@@ -5,7 +5,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSetting } from '../../database/use-setting';
 import { ChipGroup } from '../../ui/chip-group';
 import { Screen } from '../../ui/screen';
@@ -20,6 +20,9 @@ import { SCAN_MODE_SETTING, SCAN_MODES } from './scan-mode';
 import { ScanResultView } from './scan-result-view';
 import { useScanHandler, type ScanResult } from './use-scan-handler';
 
+/** On a lower window, the basket replaces the shortcuts, so that the scanning frame stays usable. */
+const MIN_FULL_PANEL_WINDOW_HEIGHT = 700;
+
 export function ScanScreen(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
@@ -27,6 +30,7 @@ export function ScanScreen(): ReactNode {
   const [result, setResult] = useState<ScanResult>();
   const [isTyping, setIsTyping] = useState(false);
   const isBasketMode = mode === 'basket';
+  const hasShortcuts = useWindowDimensions().height >= MIN_FULL_PANEL_WINDOW_HEIGHT || !isBasketMode;
   // The basket stops scanning only for a code without a price, which would otherwise be missing from the total unnoticed.
   const handleScan = useScanHandler(isBasketMode, (nextResult) =>
     setResult(isBasketMode && nextResult.item ? undefined : nextResult),
@@ -68,13 +72,15 @@ export function ScanScreen(): ReactNode {
       </View>
       <View style={styles.panel}>
         {isBasketMode && <BasketSummary />}
-        <ShortcutRow
-          actions={[
-            { label: t('prices.title'), icon: Tags, onPress: () => router.push('/prices') },
-            { label: t('barcodes.generate.title'), icon: QrCode, onPress: () => router.push('/codes/new') },
-            { label: t('barcodes.myCodes.title'), icon: LayoutGrid, onPress: () => router.push('/codes') },
-          ]}
-        />
+        {hasShortcuts && (
+          <ShortcutRow
+            actions={[
+              { label: t('prices.title'), icon: Tags, onPress: () => router.push('/prices') },
+              { label: t('barcodes.generate.title'), icon: QrCode, onPress: () => router.push('/codes/new') },
+              { label: t('barcodes.myCodes.title'), icon: LayoutGrid, onPress: () => router.push('/codes') },
+            ]}
+          />
+        )}
       </View>
       {isTyping && (
         <ManualEntrySheet onScan={(scan) => void handleScan(scan)} onClose={closeSheet}>

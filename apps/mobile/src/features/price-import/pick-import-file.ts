@@ -1,6 +1,7 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { assertFileSize } from '../../domain/price-import/import-file-error';
-import { readBytes, type FileStore } from '../../platform/file-store';
+import type { FileStore } from '../../platform/file-store';
+import { runAndClose } from '../../platform/run-and-close';
+import { pickDocument } from '../capture/pick-document';
 
 export interface ImportFile {
   /** Distinguishes two picks of one file name. */
@@ -9,15 +10,16 @@ export interface ImportFile {
   bytes: Uint8Array;
 }
 
-/** Returns undefined on cancellation. Every file type can be picked, because providers disagree on the type of a CSV file. */
+/** Returns undefined on cancellation. */
 export async function pickImportFile(fileStore: FileStore): Promise<ImportFile | undefined> {
-  const asset = (await getDocumentAsync()).assets?.[0];
+  const asset = await pickDocument();
   if (!asset) return undefined;
   try {
-    const file = await fileStore.openTemporaryFile(asset.uri);
-    assertFileSize(file.size);
-    return { id: Date.now(), name: asset.name, bytes: await readBytes(file) };
+    return await runAndClose(fileStore.openTemporaryReader(asset.uri), async (reader) => {
+      assertFileSize(reader.size);
+      return { id: Date.now(), name: asset.name, bytes: await reader.readRange(0, reader.size) };
+    });
   } finally {
-    await fileStore.deleteTemporaryFile(asset.uri);
+    await fileStore.deleteTemporaryFile(asset.uri).catch(() => undefined);
   }
 }

@@ -80,7 +80,13 @@ export function PriceItemForm({
           />
         )
       }
-      footer={<Button label={t('common.save')} isLoading={saveMutation.isPending} onPress={() => void submitForm()} />}
+      footer={
+        <Button
+          label={t('common.save')}
+          isLoading={saveMutation.isPending || saveMutation.isSuccess}
+          onPress={() => void submitForm()}
+        />
+      }
     >
       <PriceItemFields form={form} />
       <DiscardGuard
