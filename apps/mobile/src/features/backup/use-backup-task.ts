@@ -6,6 +6,8 @@ import type { TaskOptions } from '../../domain/time-slicer';
 import { useDependencies } from '../../platform/app-dependencies';
 import { pickArchiveUri, restorePickedArchive, shareBackup } from './backup-actions';
 
+const MIN_PROGRESS_INCREMENT = 0.01;
+
 export type BackupOutcome =
   | { kind: 'created'; missingFileCount: number }
   | { kind: 'restored' }
@@ -40,7 +42,11 @@ export function useBackupTask(): BackupTask {
 
   const startStep = (step: RunningState['step']): void => setState({ status: 'running', step, fraction: 0 });
   const onProgress = (fraction: number): void =>
-    setState((current) => (current.status === 'running' ? { ...current, fraction } : current));
+    setState((current) =>
+      current.status === 'running' && fraction - current.fraction >= MIN_PROGRESS_INCREMENT
+        ? { ...current, fraction }
+        : current,
+    );
 
   async function runTask(
     failureKind: 'createFailed' | 'restoreFailed',
