@@ -11,7 +11,8 @@ export function SpeakButton({ text, language }: { text: string; language: string
   // Speech must not outlast the only button that stops it.
   useEffect(
     () => () => {
-      if (useSpeechOutput.getState().utterance?.text === text) void stopSpeaking();
+      const { utterance } = useSpeechOutput.getState();
+      if (utterance?.text === text && !utterance.isAutomatic) void stopSpeaking();
     },
     [text],
   );
