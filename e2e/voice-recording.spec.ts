@@ -4,6 +4,7 @@ import { createSilence } from '../dev/server/testing/synthesize-speech.ts';
 import { executeSql, getButton, getVisibleText, listStoredFiles, selectLanguage } from './support/app-actions.ts';
 import { expect, test } from './support/app-test.ts';
 import {
+  getTalkButton,
   holdTalkButton,
   openVoiceScreen,
   pressTalkButton,
@@ -89,7 +90,7 @@ test('stops the microphone and completes the turn when the screen closes', async
   await getButton(page, 'Conversation options').click();
   await page.getByRole('radio', { name: 'Tap to talk' }).click();
   await getButton(page, 'Close').click();
-  await getButton(page, 'Speak English').click();
+  await getTalkButton(page, 'English').click();
   await expect(page.getByRole('timer')).toHaveText(/^[1-5]\d s left$/);
   await getButton(page, 'Back').click();
   await expectCompletedTurn(page);
@@ -98,11 +99,11 @@ test('stops the microphone and completes the turn when the screen closes', async
 test('toggles the recording on a screen reader activation', async ({ page }) => {
   await stubTranscripts(page, ['Hello']);
   await page.goto('/voice');
-  await getButton(page, 'Speak English').dispatchEvent('click');
+  await getTalkButton(page, 'English').dispatchEvent('click');
   await expect(page.getByRole('timer')).toHaveText(/^[1-5]\d s left$/);
-  await expect(getButton(page, 'Speak Spanish')).toBeDisabled();
+  await expect(getTalkButton(page, 'Spanish')).toBeDisabled();
   expect(await readTurns(page)).toMatchObject([{ status: 'recording' }]);
-  await getButton(page, 'Stop recording English').dispatchEvent('click');
+  await getTalkButton(page, 'English').dispatchEvent('click');
   await expectCompletedTurn(page);
 });
 
@@ -110,7 +111,7 @@ test('offers Settings when the microphone permission is denied', async ({ page, 
   await context.clearPermissions();
   await context.grantPermissions([]);
   await page.goto('/voice');
-  await getButton(page, 'Speak English').click();
+  await getTalkButton(page, 'English').click();
   await expect(page.getByRole('alert')).toContainText('Voice translation needs the microphone.');
   await expect(getButton(page, 'Settings')).toBeVisible();
   await expectNoRecording(page);
@@ -123,11 +124,11 @@ test('offers Settings when the microphone permission is denied', async ({ page, 
 test('disables recording while offline or with equal languages', async ({ page, context }) => {
   await openVoiceScreen(page, 'English');
   await expect(page.getByRole('alert')).toHaveText('Choose two different languages.');
-  await expect(page.getByRole('button', { name: 'Speak English', disabled: true })).toHaveCount(2);
+  await expect(page.getByRole('button', { name: 'English Hold to talk', disabled: true })).toHaveCount(2);
   await selectLanguage(page, 'Side B language', 'French');
   await context.setOffline(true);
   await expect(page.getByRole('alert')).toHaveText('Needs internet');
-  await expect(getButton(page, 'Speak English')).toBeDisabled();
+  await expect(getTalkButton(page, 'English')).toBeDisabled();
   await context.setOffline(false);
-  await expect(getButton(page, 'Speak English')).toBeEnabled();
+  await expect(getTalkButton(page, 'English')).toBeEnabled();
 });

@@ -31,6 +31,10 @@ test('resumes from the last good step after a failure of each step', async ({ pa
   await getButton(bubble, 'Retry').click();
   await expectFailure('Could not translate this text', ['transcripts', 'transcripts/1', 'translate']);
 
+  await failOnce('translate', () => getButton(bubble, 'Cancel').click());
+  await getButton(bubble, 'Retry').click();
+  await expectFailure('Cancelled', ['translate']);
+
   await getButton(bubble, 'Retry').click();
   await expect(bubble).toContainText('(es) Hello');
   expect(requestPaths).toEqual(['translate']);

@@ -9,6 +9,7 @@ import {
 } from './support/app-actions.ts';
 import { expect, test } from './support/app-test.ts';
 import {
+  getTalkButton,
   holdTalkButton,
   openVoiceScreen,
   readTurns,
@@ -135,7 +136,7 @@ test('reopens a conversation from History and shares it with the languages of ea
   await getButton(page, 'History').click();
   await getButton(page, /^Hello/).click();
   await expect(page.getByRole('article')).toHaveCount(3);
-  await expect(getButton(page, 'Speak Spanish')).toBeVisible();
+  await expect(getTalkButton(page, 'Spanish')).toBeVisible();
   await getButton(page, 'Conversation options').click();
   await getButton(page, 'Share conversation').click();
   await expect

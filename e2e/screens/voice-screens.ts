@@ -1,6 +1,7 @@
 import { writeSpeechFile } from '../../dev/server/testing/synthesize-speech.ts';
 import { getButton, getVisibleText, selectLanguage } from '../support/app-actions.ts';
 import {
+  getTalkButton,
   holdTalkButton,
   openVoiceScreen,
   recordTurn,
@@ -58,7 +59,7 @@ export async function visitVoiceScreens({ page, fakeMedia }, reviewScreen) {
   await getButton(page, 'Chat view').click();
   await page.evaluate("void (navigator.permissions.query = async () => ({ state: 'denied' }))");
   await page.evaluate('void (navigator.mediaDevices.getUserMedia = () => Promise.reject(new Error()))');
-  await getButton(page, 'Speak English').click();
+  await getTalkButton(page, 'English').click();
   await getButton(page, 'Settings').waitFor();
   await reviewScreen('voice-permission-denied');
 }

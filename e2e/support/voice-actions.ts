@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { LANGUAGES } from '@translator-scanner/contracts';
 import { executeSql, getButton, selectLanguage } from './app-actions.ts';
 
 /** Above the minimum clip duration. */
@@ -10,8 +11,13 @@ export async function openVoiceScreen(page: Page, sideBLanguage = 'French') {
   await selectLanguage(page, 'Side B language', sideBLanguage);
 }
 
+export function getTalkButton(page: Page, language: string) {
+  const nativeName = LANGUAGES.find(({ name }) => name === language)?.nativeName;
+  return getButton(page, new RegExp(`^${nativeName} .+ to (talk|translate)$`));
+}
+
 export async function pressTalkButton(page: Page, language = 'English') {
-  const button = getButton(page, `Speak ${language}`).and(page.getByRole('button', { disabled: false }));
+  const button = getTalkButton(page, language).and(page.getByRole('button', { disabled: false }));
   await button.hover();
   await page.mouse.down();
 }

@@ -8,7 +8,7 @@ import { listRecentTranslations } from '../../database/translation-repository';
 import { listVoiceTurns } from '../../database/voice-repository';
 import { processTurn } from './process-turn';
 
-const RETRY = { type: 'retried' };
+const RETRY = { event: { type: 'retried' } };
 let context, turn, backend, requestNames;
 
 beforeEach(async () => {

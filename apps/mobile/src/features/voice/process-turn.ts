@@ -5,6 +5,13 @@ import { completeVoiceTurn, deleteVoiceTurn, updateVoiceTurn, type VoiceTurn } f
 import { reduceTurn, type TurnEvent } from '../../domain/voice/turn-state';
 import type { ActiveTurn, TurnContext } from './turn-context';
 
+export interface SubmitOptions {
+  /** Applied before the first step. */
+  event?: TurnEvent;
+  /** The content of `audioPath`, when it is already open. */
+  audioFile?: Blob;
+}
+
 /** Performs the request that each status calls for, and stores every transition. */
 class TurnProcessor {
   readonly #context: TurnContext;
@@ -20,12 +27,12 @@ class TurnProcessor {
     this.#turn = activeTurn.turn;
   }
 
-  async runRemainingSteps(initialEvent?: TurnEvent): Promise<VoiceTurn> {
+  async runRemainingSteps({ event, audioFile }: SubmitOptions): Promise<VoiceTurn> {
     this.#publishTurn(this.#turn);
-    if (initialEvent) this.#applyEvent(initialEvent);
+    if (event) this.#applyEvent(event);
     try {
       if (this.#turn.status === 'transcribing') await this.#resumeJob();
-      if (this.#turn.status === 'uploading') await this.#transcribeAudio();
+      if (this.#turn.status === 'uploading') await this.#transcribeAudio(audioFile);
       if (this.#turn.status === 'translating') await this.#translateTranscript();
     } catch (error) {
       this.#applyEvent({ type: 'failed', error: error instanceof ServiceError ? error.kind : 'deviceFailure' });
@@ -60,13 +67,13 @@ class TurnProcessor {
     }
   }
 
-  async #transcribeAudio(): Promise<void> {
+  async #transcribeAudio(audioFile?: Blob): Promise<void> {
     const { storage, transcriptionService } = this.#context;
     const { audioPath, sourceLang, jobId } = this.#turn;
     const onUploaded = (id: string): void => this.#applyEvent({ type: 'uploaded', jobId: id });
     const options = { signal: this.#signal, jobId: jobId ?? undefined, onUploaded };
     const job = await retryWhileModelLoads(async () =>
-      transcriptionService.transcribe(await storage.fileStore.openFile(audioPath!), sourceLang, options),
+      transcriptionService.transcribe(audioFile ?? (await storage.fileStore.openFile(audioPath!)), sourceLang, options),
     );
     // A service may ignore `options`.
     onUploaded(job.id);
@@ -94,20 +101,20 @@ class TurnProcessor {
 }
 
 /**
- * Applies `initialEvent`, then advances `turn` until it is `done` or `failed`. A turn without speech is deleted.
+ * Advances `turn` until it is `done` or `failed`. A turn without speech is deleted.
  * Returns undefined when the turn is already being processed.
  */
 export async function processTurn(
   context: TurnContext,
   turn: VoiceTurn,
-  initialEvent?: TurnEvent,
+  options: SubmitOptions = {},
 ): Promise<VoiceTurn | undefined> {
   const { storage, activeTurns, onRowsChanged } = context;
   if (activeTurns.has(turn.id)) return undefined;
   const activeTurn = { turn, abortController: new AbortController() };
   activeTurns.set(turn.id, activeTurn);
   try {
-    const finalTurn = await new TurnProcessor(context, activeTurn).runRemainingSteps(initialEvent);
+    const finalTurn = await new TurnProcessor(context, activeTurn).runRemainingSteps(options);
     if (finalTurn.error === 'noSpeech') await deleteVoiceTurn(storage, finalTurn);
     return finalTurn;
   } finally {

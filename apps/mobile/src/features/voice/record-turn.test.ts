@@ -37,6 +37,22 @@ test('creates the conversation with its first turn, and keeps only the stored co
   expect([...context.storage.files]).toEqual([[turn.audioPath, TEST_AUDIO]]);
 });
 
+test('keeps the temporary file until its upload has ended', async () => {
+  const { files } = context.storage;
+  const upload = Promise.withResolvers();
+  files.set('clip.wav', TEST_AUDIO);
+  const turn = await recordTurn(
+    context,
+    TEST_DIRECTION,
+    async () => ({ fileUri: 'clip.wav', durationMs: 500 }),
+    () => upload.promise,
+  );
+  expect(await readRows('voiceTurns')).toEqual([turn]);
+  expect(files.has('clip.wav')).toBe(true);
+  upload.resolve();
+  await expect.poll(() => [...files.keys()]).toEqual([turn.audioPath]);
+});
+
 test('discards a clip under 0.5 seconds with its empty conversation', async () => {
   expect(await recordTestTurn(context, { durationMs: 499 })).toBeUndefined();
   expect(await readRows('conversations')).toEqual([]);
@@ -69,7 +85,7 @@ test('recovers the partial audio of a recording after a crash', async () => {
   const [turn] = await readRows('voiceTurns');
   expect(turn).toMatchObject({ status: 'failed', error: 'interrupted' });
   expect([...context.storage.files]).toEqual([[turn.audioPath, TEST_AUDIO]]);
-  expect(await processTurn(context, turn, { type: 'retried' })).toMatchObject({ status: 'done' });
+  expect(await processTurn(context, turn, { event: { type: 'retried' } })).toMatchObject({ status: 'done' });
 });
 
 test('reports a crashed recording that has too little audio as lost', async () => {

@@ -19,10 +19,17 @@ function getRecorderFileName({ id }: VoiceTurn): string {
   return `recording-${encodeURIComponent(id)}.wav`;
 }
 
-function storeAudio(storage: AppStorage, turn: VoiceTurn, content: Uint8Array): Promise<VoiceTurn> {
+function storeAudio(
+  storage: AppStorage,
+  turn: VoiceTurn,
+  content: Uint8Array,
+  onFileWritten?: (recordedTurn: VoiceTurn) => void,
+): Promise<VoiceTurn> {
   return writeFileAndRow(storage, { directory: 'voice', extension: 'wav', content }, async (audioPath) => {
     const recordedTurn = reduceTurn(turn, { type: 'recorded', audioPath });
-    if (!(await updateVoiceTurn(storage, recordedTurn))) throw new Error(`Voice turn ${turn.id} does not exist`);
+    const rowUpdate = updateVoiceTurn(storage, recordedTurn);
+    onFileWritten?.(recordedTurn);
+    if (!(await rowUpdate)) throw new Error(`Voice turn ${turn.id} does not exist`);
     return recordedTurn;
   });
 }
@@ -30,32 +37,43 @@ function storeAudio(storage: AppStorage, turn: VoiceTurn, content: Uint8Array): 
 /**
  * Inserts a turn, runs `captureClip` and stores its audio. Returns the turn in the `uploading` status.
  * A failure, or a clip below the minimum duration (which returns undefined), leaves no row and no file.
+ * `submitTurn` gets the recorder's own file and starts during the row update, so the upload waits for no commit.
  */
 export async function recordTurn(
   { storage, activeTurns, onRowsChanged }: TurnContext,
   newTurn: NewVoiceTurn,
   captureClip: (fileName: string, turn: VoiceTurn) => Promise<RecordedClip>,
+  submitTurn?: (turn: VoiceTurn, audioFile: Blob) => Promise<unknown>,
 ): Promise<VoiceTurn | undefined> {
   const turn = await insertVoiceTurn(storage, newTurn);
   activeTurns.set(turn.id, { turn });
   onRowsChanged();
   let clip: RecordedClip | undefined;
   let recordedTurn: VoiceTurn | undefined;
+  let submission: Promise<unknown> | undefined;
   try {
     clip = await captureClip(getRecorderFileName(turn), turn);
     if (clip.durationMs < MIN_CLIP_DURATION_MS) return undefined;
-    recordedTurn = await storeAudio(storage, turn, await readBytes(storage.fileStore.openTemporaryFile(clip.fileUri)));
+    const audioFile = await storage.fileStore.openTemporaryFile(clip.fileUri);
+    recordedTurn = await storeAudio(storage, turn, await readBytes(audioFile), (uploadingTurn) => {
+      activeTurns.delete(turn.id);
+      submission = submitTurn?.(uploadingTurn, audioFile);
+    });
     return recordedTurn;
   } finally {
-    if (clip) void storage.fileStore.deleteTemporaryFile(clip.fileUri).catch(() => undefined);
+    const fileUri = clip?.fileUri;
+    if (fileUri)
+      void Promise.allSettled([submission])
+        .then(() => storage.fileStore.deleteTemporaryFile(fileUri))
+        .catch(() => undefined);
     if (!recordedTurn) {
       await Promise.allSettled([
         deleteVoiceTurn(storage, turn),
         deleteStoredFiles(storage, [getRecorderFileName(turn)]),
       ]);
+      activeTurns.delete(turn.id);
       onRowsChanged();
     }
-    activeTurns.delete(turn.id);
   }
 }
 
@@ -63,7 +81,7 @@ async function recoverRecorderFile(storage: AppStorage, turn: VoiceTurn): Promis
   const path = getRecorderFileName(turn);
   const content = await readBytes(storage.fileStore.openFile(path)).catch(() => new Uint8Array());
   const isLongEnough = content.length >= MIN_CLIP_DURATION_MS * AUDIO_BYTES_PER_MS;
-  const recoveredTurn = isLongEnough ? await storeAudio(storage, turn, content) : turn;
+  const recoveredTurn = turn.status === 'recording' && isLongEnough ? await storeAudio(storage, turn, content) : turn;
   await deleteStoredFiles(storage, [path]);
   return recoveredTurn;
 }
@@ -73,7 +91,7 @@ export async function recoverInterruptedTurns(context: TurnContext): Promise<voi
   const { storage, activeTurns, onRowsChanged } = context;
   const turns = (await listPendingVoiceTurns(storage)).filter(({ id }) => !activeTurns.has(id));
   for (const turn of turns) {
-    const recoveredTurn = turn.status === 'recording' ? await recoverRecorderFile(storage, turn) : turn;
+    const recoveredTurn = await recoverRecorderFile(storage, turn);
     await updateVoiceTurn(storage, resolveTurnState(context, recoveredTurn));
     onRowsChanged();
   }

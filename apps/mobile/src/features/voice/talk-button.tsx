@@ -80,8 +80,7 @@ export function TalkButton(props: TalkButtonProps): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={t(isActive ? 'voice.stopLabel' : 'voice.talkLabel', { language: getLanguageName(language) })}
-      accessibilityHint={isActive ? undefined : t('voice.talkHint')}
+      accessibilityHint={isActive ? undefined : t('voice.talkHint', { language: getLanguageName(language) })}
       disabled={state === 'disabled'}
       cancelable={false}
       pressRetentionOffset={talkMode === 'hold' ? PRESS_RETENTION_OFFSET : undefined}

@@ -52,7 +52,7 @@ export function TurnStatusView({ turn, controls }: { turn: VoiceTurn; controls: 
     );
   }
 
-  const retryTurn = (): void => controls.submitTurn(turn, { type: 'retried' });
+  const retryTurn = (): void => void controls.submitTurn(turn, { event: { type: 'retried' } });
   const messageKey = ERROR_MESSAGE_KEYS[turn.error ?? ''];
   if (!messageKey)
     return <ServiceErrorBanner error={new ServiceError(turn.error as ServiceErrorKind)} onRetry={retryTurn} />;

@@ -3,17 +3,16 @@ import { useCallback, useMemo, useRef } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 import { useSetting } from '../../database/use-setting';
 import type { VoiceTurn } from '../../database/voice-repository';
-import type { TurnEvent } from '../../domain/voice/turn-state';
 import { getErrorMessage } from '../../i18n/error-message';
 import { showToast } from '../../ui/toast';
 import { enqueueSpeech, stopSpeaking } from '../translation/speech-output';
-import { processTurn } from './process-turn';
+import { processTurn, type SubmitOptions } from './process-turn';
 import { useTurnContext } from './use-turn-context';
 import { MUTED_SETTING } from './voice-settings';
 
 export interface TurnActions {
-  /** Processes `turn` after `initialEvent`, then speaks its translation. */
-  submitTurn: (turn: VoiceTurn, initialEvent?: TurnEvent) => void;
+  /** Processes `turn`, then speaks its translation. Never rejects. */
+  submitTurn: (turn: VoiceTurn, options: SubmitOptions) => Promise<void>;
   cancelTurn: (turn: VoiceTurn) => void;
 }
 
@@ -40,9 +39,9 @@ export function useTurnActions(onNotice: (notice: 'noSpeech') => void): TurnActi
       if (outputRef.current === 'screenReader') AccessibilityInfo.announceForAccessibility(turn.translation);
     };
     return {
-      submitTurn: (turn, initialEvent) =>
-        void processTurn(context, turn, initialEvent).then(presentResult, (error) => showToast(getErrorMessage(error))),
-      cancelTurn: ({ id }) => context.activeTurns.get(id)?.abort(),
+      submitTurn: (turn, options) =>
+        processTurn(context, turn, options).then(presentResult, (error) => showToast(getErrorMessage(error))),
+      cancelTurn: ({ id }) => context.activeTurns.get(id)?.abortController?.abort(),
     };
   }, [context, onNotice]);
 }

@@ -4,13 +4,13 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
-import type { VoiceTurn } from '../../database/voice-repository';
 import { getTurnDirection, type Side } from '../../domain/voice/conversation-sides';
 import { runWithSpeechSuspended } from '../translation/speech-output';
-import { MicrophoneError, recordClip } from './record-clip';
+import { MicrophoneError, recordClip, type RecordedClip } from './record-clip';
 import { recordTurn } from './record-turn';
 import type { Conversation } from './use-conversation';
 import { useMicrophonePermission } from './use-microphone-permission';
+import type { TurnActions } from './use-turn-actions';
 import { useTurnContext } from './use-turn-context';
 
 const METER_LEVEL_COUNT = 24;
@@ -35,7 +35,7 @@ export interface TurnRecorder {
 
 interface TurnRecorderOptions {
   conversation: Conversation;
-  onRecorded: (turn: VoiceTurn) => void;
+  submitTurn: TurnActions['submitTurn'];
   onNotice: (notice: RecordingNotice | undefined) => void;
 }
 
@@ -48,7 +48,7 @@ function enqueueRecording(record: () => Promise<void>): Promise<void> {
   return result;
 }
 
-export function useTurnRecorder({ conversation, onRecorded, onNotice }: TurnRecorderOptions): TurnRecorder {
+export function useTurnRecorder({ conversation, submitTurn, onNotice }: TurnRecorderOptions): TurnRecorder {
   const context = useTurnContext();
   const audioRecorder = useAudioRecorder();
   const { isDenied, requestPermission } = useMicrophonePermission();
@@ -70,7 +70,7 @@ export function useTurnRecorder({ conversation, onRecorded, onNotice }: TurnReco
     if (!(await requestPermission())) return;
     if (stopController.signal.aborted) return onNotice('tooShort');
     const newTurn = { ...getTurnDirection(conversation.languages, side), conversationId: conversation.id };
-    const turn = await recordTurn(context, newTurn, (fileName, { conversationId }) =>
+    const captureClip = (fileName: string, { conversationId }: { conversationId: string }): Promise<RecordedClip> =>
       recordClip(audioRecorder, {
         fileName,
         stopSignal: stopController.signal,
@@ -80,10 +80,11 @@ export function useTurnRecorder({ conversation, onRecorded, onNotice }: TurnReco
         },
         onLevel: (level) => levelStore.setState(({ levels }) => ({ levels: [...levels.slice(1), level] })),
         onLimitReached: () => onNotice('limitReached'),
-      }),
+      });
+    const turn = await recordTurn(context, newTurn, captureClip, (recordedTurn, audioFile) =>
+      submitTurn(recordedTurn, { audioFile }),
     );
-    if (turn) onRecorded(turn);
-    else if (stopControllerRef.current === stopController) onNotice('tooShort');
+    if (!turn && stopControllerRef.current === stopController) onNotice('tooShort');
   }
 
   function startTurn(side: Side): void {

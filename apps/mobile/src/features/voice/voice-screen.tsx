@@ -27,7 +27,7 @@ export function VoiceScreen(): ReactNode {
   const [dialog, setDialog] = useState<TurnDialog | { kind: 'options' }>();
   const conversation = useConversation();
   const actions = useTurnActions(setNotice);
-  const recorder = useTurnRecorder({ conversation, onRecorded: actions.submitTurn, onNotice: setNotice });
+  const recorder = useTurnRecorder({ conversation, submitTurn: actions.submitTurn, onNotice: setNotice });
   const controls = useMemo(() => ({ ...actions, openDialog: setDialog }), [actions]);
   useInterruptedTurnRecovery();
 
@@ -72,7 +72,7 @@ export function VoiceScreen(): ReactNode {
       {dialog?.kind === 'correct' && (
         <CorrectionSheet
           turn={dialog.turn}
-          onSubmit={(transcript) => actions.submitTurn(dialog.turn, { type: 'corrected', transcript })}
+          onSubmit={(transcript) => void actions.submitTurn(dialog.turn, { event: { type: 'corrected', transcript } })}
           onClose={closeDialog}
         />
       )}
