@@ -1,9 +1,16 @@
 import sharp from 'sharp';
 import { renderSignScene, SIGN_TEXT } from '../dev/scripts/camera-scenes.ts';
-import { renderTextImage } from '../dev/server/ocr/render-text-image.ts';
+import { renderTextImage, stackLines } from '../dev/server/ocr/render-text-image.ts';
+import { HAS_TEST_MODELS } from '../dev/server/testing/test-model-files.ts';
 import { getVisibleText } from './support/app-actions.ts';
 import { expect, test } from './support/app-test.ts';
-import { choosePhoto, getResultSheet, openCamera, waitForUpload } from './support/camera-actions.ts';
+import {
+  choosePhoto,
+  getResultSheet,
+  getTranslatedPhoto,
+  openCamera,
+  waitForUpload,
+} from './support/camera-actions.ts';
 
 test.beforeEach(({ page }) => openCamera(page, 'French'));
 
@@ -24,6 +31,19 @@ test('reads black text on a transparent background', async ({ page }) => {
   const image = await renderTextImage([{ text: SIGN_TEXT, x: 60, y: 160, color: '#000000' }]);
   await choosePhoto(page, await image.unflatten().png().toBuffer(), 'image/png');
   await expect(getVisibleText(getResultSheet(page), SIGN_TEXT)).toBeVisible();
+});
+
+test('fills the columns of vertical Japanese with text of the original size', async ({ page }) => {
+  test.skip(!HAS_TEST_MODELS, 'Requires TEST_MODEL_DIRECTORY');
+  const columns = ['本日は休館日です', '明日またお越しを'].flatMap((text, index) =>
+    stackLines([...text], { x: 330 - 80 * index, y: 90, fontSize: 48 }, 52),
+  );
+  await choosePhoto(page, await (await renderTextImage(columns, { height: 520 })).jpeg().toBuffer());
+  const drawnText = getTranslatedPhoto(page).getByText('(fr) 本日は休館日です');
+  const { width, height } = await drawnText.boundingBox();
+  expect(height).toBeGreaterThan(width);
+  const fontSize = await drawnText.evaluate((element) => parseFloat(element.style.fontSize));
+  expect(Math.abs(fontSize / 48 - 1)).toBeLessThan(0.25);
 });
 
 test('explains a file that is not an image', async ({ page }) => {

@@ -1,3 +1,4 @@
+import { endsWithPrice } from '@translator-scanner/contracts';
 import type { FrameBlock } from './frame-reading';
 import { splitMenuRow } from './overlay/menu-row';
 
@@ -11,7 +12,7 @@ export type MenuOrder = ReadonlyMap<number, number>;
 export const EMPTY_ORDER: MenuOrder = new Map();
 
 export function hasPrice(block: FrameBlock): boolean {
-  return splitMenuRow(block).price !== '';
+  return splitMenuRow(block).price !== '' || endsWithPrice(block.text);
 }
 
 /** Returns the indexes of the blocks that can be ordered. It is empty unless `blocks` could be a menu. */

@@ -1,4 +1,4 @@
-import type { Point } from '@translator-scanner/contracts';
+import type { Bounds, Point } from '@translator-scanner/contracts';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -11,7 +11,7 @@ import {
 } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Bounds, Size } from '../domain/overlay/geometry';
+import type { Size } from '../domain/overlay/geometry';
 import {
   clampTransform,
   convertToContentPoint,

@@ -1,5 +1,5 @@
-import type { Point, TextBlock } from '@translator-scanner/contracts';
-import { getBounds, getLineBounds, getReadingAngle } from './geometry';
+import { getBounds, type Point, type TextBlock } from '@translator-scanner/contracts';
+import { getLineBounds, getReadingAngle } from './geometry';
 
 /** Returns the index of the block nearest to `point`, or undefined when none is within `maxDistance` pixels. */
 export function findBlockAtPoint(

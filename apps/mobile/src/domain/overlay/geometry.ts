@@ -1,4 +1,4 @@
-import type { Point, TextLine } from '@translator-scanner/contracts';
+import { getBounds, type Bounds, type Point, type TextLine } from '@translator-scanner/contracts';
 
 /** In radians. */
 const MAX_ANGLE_NOISE = 0.05;
@@ -15,31 +15,8 @@ export interface OverlayBox extends Size {
   angle: number;
 }
 
-/** An interval on each axis of a rotated coordinate frame. */
-export interface Bounds {
-  left: number;
-  top: number;
-  right: number;
-  bottom: number;
-}
-
 function rotatePoint([x, y]: Point, angle: number): Point {
   return [x * Math.cos(angle) - y * Math.sin(angle), x * Math.sin(angle) + y * Math.cos(angle)];
-}
-
-/** Returns the bounds of `points` in the frame whose x axis points along `angle`. */
-export function getBounds(points: readonly Point[], angle = 0): Bounds {
-  return points
-    .map((point) => rotatePoint(point, -angle))
-    .reduce(
-      ({ left, top, right, bottom }, [x, y]) => ({
-        left: Math.min(left, x),
-        top: Math.min(top, y),
-        right: Math.max(right, x),
-        bottom: Math.max(bottom, y),
-      }),
-      { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity },
-    );
 }
 
 function getLineCenter({ cornerPoints: [topLeft, , bottomRight] }: TextLine): Point {

@@ -4,8 +4,6 @@ import { createMenuRow, createTextBlock, createTextLine } from '../../../../../d
 import { estimateTextWidth } from './fit-text';
 import { layoutBlock } from './layout-block';
 
-const VERTICAL = { angle: Math.PI / 2 };
-
 function layoutOnPage(block, translation, { target = 'en', otherBlocks = [] } = {}) {
   return layoutBlock(block, translation, { width: 1000, height: 1000, blocks: [block, ...otherBlocks], target });
 }
@@ -69,7 +67,7 @@ test('starts a paragraph on the right for a right-to-left target', () => {
 });
 
 test('sets several vertical columns upright and a single narrow column sideways', () => {
-  const columns = [500, 450, 400].map((x) => createTextLine('本日は休館日です', [x, 100], 320, VERTICAL));
+  const columns = [500, 450, 400].map((x) => createTextLine('本日は休館日です', [x, 100], 40, { height: 320 }));
   const translation = 'Das Museum ist heute geschlossen';
   expect(layoutOnPage(createTextBlock(...columns), translation).textBox).toMatchObject({
     angle: expect.closeTo(0),
@@ -77,6 +75,11 @@ test('sets several vertical columns upright and a single narrow column sideways'
     height: expect.closeTo(320),
   });
   expect(layoutOnPage(createTextBlock(columns[0]), translation).textBox.angle).toBeCloseTo(Math.PI / 2);
+});
+
+test('keeps a sideways Japanese paragraph sideways', () => {
+  const lines = [500, 450, 400].map((x) => createTextLine('本日は休館日です', [x, 100], 320, { angle: Math.PI / 2 }));
+  expect(layoutOnPage(createTextBlock(...lines), 'Closed today').textBox.angle).toBeCloseTo(Math.PI / 2);
 });
 
 test.each([

@@ -1,4 +1,4 @@
-import { isRightToLeft, type TextBlock, type TextLine } from '@translator-scanner/contracts';
+import { getBoxHeight, isRightToLeft, type TextBlock, type TextLine } from '@translator-scanner/contracts';
 import { estimateTextWidth, fitFontSize, LINE_HEIGHT } from './fit-text';
 import {
   createOverlayBox,
@@ -11,6 +11,7 @@ import {
 import { removePrice, splitMenuRow } from './menu-row';
 import { selectReadableColor } from './readable-color';
 import { detectAlignment, findFreeSpan, overlapsVertically, resizeWithinSpan, type TextAlignment } from './text-area';
+import { isVerticalWriting, orientLines } from './vertical-writing';
 
 /** Font sizes per height of a line box, which includes the detector's padding. */
 const FONT_SIZE_RATIO = 0.76;
@@ -46,8 +47,8 @@ export interface BlockOverlay {
 
 type TextArea = Pick<BlockOverlay, 'textBox' | 'textAlign'>;
 
-function getLineHeight({ cornerPoints: [topLeft, , , bottomLeft] }: TextLine): number {
-  return Math.hypot(bottomLeft[0] - topLeft[0], bottomLeft[1] - topLeft[1]);
+function getLineHeight({ cornerPoints }: TextLine): number {
+  return getBoxHeight(cornerPoints);
 }
 
 /** Line boxes vary with ascenders and descenders, so all of the page's lines of a similar height are averaged. */
@@ -96,13 +97,6 @@ function findTextArea(lines: TextLine[], textWidth: number, fontSize: number, pa
   return { textBox: createOverlayBox(resizeWithinSpan(bounds, requestedWidth, span, textAlign), angle), textAlign };
 }
 
-function isVerticalWriting(lines: TextLine[]): boolean {
-  return (
-    Math.abs(getReadingAngle(lines) - Math.PI / 2) < Math.PI / 4 &&
-    lines.some(({ text }) => /[\u3040-\u9FFF\uAC00-\uD7AF]/.test(text))
-  );
-}
-
 function findUprightArea(lines: TextLine[]): TextArea {
   const angle = getReadingAngle(lines) - Math.PI / 2;
   return { textBox: createOverlayBox(getLineBounds(lines, angle), angle), textAlign: 'center' };
@@ -112,12 +106,13 @@ function findUprightArea(lines: TextLine[]): TextArea {
 export function layoutBlock(
   block: Omit<TextBlock, 'warnings'>,
   translation: string,
-  page: OverlayPage,
+  { blocks, ...pageOptions }: OverlayPage,
 ): BlockOverlay | undefined {
-  const { label, labelLines: lines, price, priceLines } = splitMenuRow(block);
+  const { label, labelLines: lines, price, priceLines } = splitMenuRow({ ...block, lines: orientLines(block.lines) });
   const text = removePrice(translation, price).replace(/\s+/g, ' ').trim();
   if (lines.length === 0 || text === '' || text === label) return undefined;
 
+  const page = { ...pageOptions, blocks: blocks.map((other) => ({ lines: orientLines(other.lines) })) };
   const covers = lines.map((line) => getEnclosingBox([line]));
   const originalSize = estimateFontSize(lines, page);
   const padding = TEXT_PADDING * originalSize;
@@ -129,7 +124,7 @@ export function layoutBlock(
   const aligned = fitText(
     price ? findLabelArea(lines, priceLines, textWidth) : findTextArea(lines, textWidth, originalSize, page),
   );
-  const upright = isVerticalWriting(lines) ? fitText(findUprightArea(lines)) : undefined;
+  const upright = isVerticalWriting(block.lines) ? fitText(findUprightArea(lines)) : undefined;
   const fitted = upright && upright.fontSize >= MIN_UPRIGHT_SIZE * aligned.fontSize ? upright : aligned;
   return {
     ...fitted,

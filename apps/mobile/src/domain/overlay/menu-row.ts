@@ -1,7 +1,4 @@
-import type { TextBlock, TextLine } from '@translator-scanner/contracts';
-
-const PRICE_PATTERN =
-  /^(?:[^\p{Nd}\s]{0,3} ?\p{Nd}[\p{Nd}\p{P} ]*[^\p{Nd}\s]{0,4}|[〇一二三四五六七八九十百千万]+[円元])$/u;
+import { isPrice, type TextBlock, type TextLine } from '@translator-scanner/contracts';
 
 interface MenuRow {
   /** The text without the price. */
@@ -13,7 +10,7 @@ interface MenuRow {
 }
 
 export function splitMenuRow({ text, lines }: Pick<TextBlock, 'text' | 'lines'>): MenuRow {
-  const labelLineCount = lines.findLastIndex((line) => !PRICE_PATTERN.test(line.text)) + 1;
+  const labelLineCount = lines.findLastIndex((line) => !isPrice(line.text)) + 1;
   const priceLines = lines.slice(labelLineCount);
   const price = priceLines.map((line) => line.text).join(' ');
   if (labelLineCount === 0 || price === '' || !text.endsWith(price))

@@ -1,5 +1,5 @@
-import type { TextLine } from '@translator-scanner/contracts';
-import { getLineBounds, type Bounds, type Size } from './geometry';
+import type { Bounds, TextLine } from '@translator-scanner/contracts';
+import { getLineBounds, type Size } from './geometry';
 
 export type TextAlignment = 'left' | 'center' | 'right';
 type Span = Pick<Bounds, 'left' | 'right'>;

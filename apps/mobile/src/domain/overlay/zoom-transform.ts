@@ -1,5 +1,5 @@
-import type { Point } from '@translator-scanner/contracts';
-import type { Bounds, Size } from './geometry';
+import type { Bounds, Point } from '@translator-scanner/contracts';
+import type { Size } from './geometry';
 
 /** Relative to the scale at which the content's width fits the viewport. */
 const MAX_ZOOM = 6;
