@@ -1,10 +1,12 @@
 import { DefaultTheme, Stack, ThemeProvider } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
 import { ReadingQueue } from '../features/documents/reading-queue';
+import { useInterruptedTurnRecovery } from '../features/voice/use-turn-context';
 import { useColors } from '../ui/theme';
 
 export function RootLayout(): ReactNode {
   const { accent, background, surface, text, border } = useColors();
+  useInterruptedTurnRecovery();
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
