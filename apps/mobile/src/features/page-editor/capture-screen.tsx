@@ -9,6 +9,7 @@ import { MAX_PAGE_COUNT } from '../../database/document-repository';
 import { AppText } from '../../ui/app-text';
 import { Button, ButtonRow } from '../../ui/button';
 import { navigateBack, Screen } from '../../ui/screen';
+import { FIXED_COLORS, SPACING } from '../../ui/theme';
 import { ShutterButton, TorchButton } from '../capture/camera-controls';
 import { CameraPermissionGate } from '../capture/camera-permission-gate';
 import { CameraPreview } from '../capture/camera-preview';
@@ -70,7 +71,11 @@ export function CaptureScreen(): ReactNode {
           )
         }
       >
-        <CameraPreview {...camera.previewProps} enableTorch={isTorchOn && isCameraShown} />
+        <View style={styles.backdrop}>
+          <View style={styles.viewfinder}>
+            <CameraPreview {...camera.previewProps} enableTorch={isTorchOn && isCameraShown} />
+          </View>
+        </View>
         {isCameraShown && (
           <CaptureControls
             title={
@@ -112,3 +117,15 @@ export function CaptureScreen(): ReactNode {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  backdrop: {
+    position: 'absolute',
+    inset: 0,
+    justifyContent: 'center',
+    paddingBottom: 2 * SPACING.xxl,
+    backgroundColor: FIXED_COLORS.black,
+  },
+  // A full-screen preview hides the sides of the sensor, so a page that fits it would get far fewer pixels.
+  viewfinder: { width: '100%', maxHeight: '100%', aspectRatio: 3 / 4, alignSelf: 'center' },
+});

@@ -5,13 +5,15 @@ import { findEdgePixels } from './edge-map';
 import { createExcludedPrintCheck } from './excluded-print';
 import { findLines, fitLine, getPosition, intersectLines, type Line } from './lines';
 import { forEachOutline, type Side } from './page-outlines';
-import { createSideLines, getWhiteness, isImageBorder } from './page-sides';
+import { createSideLines, getLightness, isImageBorder } from './page-sides';
 
 /** The long edge, in pixels, of the image that `detectPageCorners` expects. */
 export const DETECTION_LONG_EDGE = 256;
 
 const MIN_SCORE = 25;
 const MIN_AREA_FRACTION = 0.06;
+/** A page that extends beyond the photo fills more of it. */
+const MIN_CLIPPED_AREA_FRACTION = 0.25;
 /** The score factor by the number of sides that lie outside the photo. */
 const BORDER_FACTORS = [1, 0.75, 0.6, 0, 0];
 /** In 8-bit levels. A side that is darker inside than outside by more than this counts half. */
@@ -42,31 +44,32 @@ function measureArea([first, second, third, fourth]: CornerPoints): number {
   );
 }
 
-/** The level of the whitest surface, ignoring highlights. */
-function measurePeakWhiteness(image: RgbaImage): number {
+/** The level of the lightest surface, ignoring highlights. */
+function measurePeakLightness(image: RgbaImage): number {
   const stride = 23;
   const levels = Uint8Array.from({ length: Math.ceil((image.width * image.height) / stride) }, (_, index) =>
-    getWhiteness(image, (index * stride) % image.width, (index * stride) / image.width),
+    getLightness(image, (index * stride) % image.width, (index * stride) / image.width),
   );
   return Math.max(1, levels.sort()[Math.floor(0.97 * levels.length)]!);
 }
 
-/** Prefers long, unbroken edges around a white margin, so that a page wins over the laptop or the mat below it. */
-function scoreOutline(sides: Side[], peakWhiteness: number): number {
-  let [score, whiteness, borderCount] = [0, 0, 0];
+/** Prefers long, unbroken edges around a light margin, so that a page wins over the laptop or the mat below it. */
+function scoreOutline(sides: Side[], peakLightness: number): number {
+  let [score, lightness, borderCount] = [0, 0, 0];
   for (const side of sides) {
-    score += side.score * (side.innerWhiteness < side.outerWhiteness - MAX_DARKNESS ? 0.5 : 1);
-    whiteness += Math.min(1, side.innerWhiteness / peakWhiteness) / 4;
+    score += side.score * (side.innerLightness < side.outerLightness - MAX_DARKNESS ? 0.5 : 1);
+    lightness += Math.min(1, side.innerLightness / peakLightness) / 4;
     if (isImageBorder(side.line)) borderCount++;
   }
-  return score * BORDER_FACTORS[borderCount]! * (0.2 + 0.8 * whiteness * whiteness);
+  return score * BORDER_FACTORS[borderCount]! * (0.2 + 0.8 * lightness * lightness);
 }
 
 /** An outline that is not brighter than its surroundings must be nearly unbroken. */
 function isPlausiblePage(sides: Side[], { width, height }: RgbaImage): boolean {
-  if (measureArea(getCorners(sides.map(({ line }) => line))) < MIN_AREA_FRACTION * width * height) return false;
   const visibleSides = sides.filter(({ line }) => !isImageBorder(line));
-  const brighterSides = visibleSides.filter((side) => side.innerWhiteness > side.outerWhiteness + 3);
+  const minArea = (visibleSides.length === 4 ? MIN_AREA_FRACTION : MIN_CLIPPED_AREA_FRACTION) * width * height;
+  if (measureArea(getCorners(sides.map(({ line }) => line))) < minArea) return false;
+  const brighterSides = visibleSides.filter((side) => side.innerLightness > side.outerLightness + 3);
   return (
     2 * brighterSides.length > visibleSides.length ||
     sides.every(({ coverage }) => coverage >= MIN_FAINT_OUTLINE_COVERAGE)
@@ -99,10 +102,10 @@ export function detectPageCorners(image: RgbaImage): CornerPoints | undefined {
     ...findLines(edgePixels, image).flatMap((line) => createSideLines(line, image)),
     ...getBorderLines(image).map((line) => createSideLines(line, image)[0]),
   ];
-  const peakWhiteness = measurePeakWhiteness(image);
+  const peakLightness = measurePeakLightness(image);
   let best: { score: number; sides?: Side[] } = { score: MIN_SCORE };
   forEachOutline(lines, image, (sides) => {
-    const score = scoreOutline(sides, peakWhiteness);
+    const score = scoreOutline(sides, peakLightness);
     if (score > best.score && !sides.some(excludesPrint) && isPlausiblePage(sides, image)) best = { score, sides };
   });
   if (!best.sides) return undefined;

@@ -9,11 +9,14 @@ const INLIER_SPREAD = 12;
 const DISTANCE_BIN_SIZE = 2;
 const MIN_VOTES = 5;
 const MAX_PEAK_COUNT = 90;
-const MAX_LINE_COUNT = 36;
+const MAX_LINE_COUNT = 32;
+/** A peak that shares more than this fraction of its votes with stronger lines is a duplicate. */
+const MAX_SHARED_VOTES = 0.7;
 /** Keeps floorboards or ruled paper from taking every slot. */
 const MAX_PARALLEL_LINE_COUNT = 12;
-/** In pixels. Allows for a slightly curled edge. */
+// In pixels.
 const MAX_INLIER_DISTANCE = 2;
+const MAX_CURL_DISTANCE = 7;
 
 /** The points where `x * normalX + y * normalY` equals `distance`. */
 export interface Line {
@@ -22,6 +25,8 @@ export interface Line {
   distance: number;
   /** Empty for a border of the image. */
   inliers: EdgePixel[];
+  /** Region boundaries near the line, which the edge of a curled page follows. */
+  curlPixels?: EdgePixel[];
 }
 
 /** The coordinate of a point along `line`. The normal points to the inner side of a clockwise outline that follows it. */
@@ -68,6 +73,12 @@ function getAngleBin({ normalX, normalY }: Line | EdgePixel): number {
   return Math.round((Math.atan2(normalY, normalX) / Math.PI + 1) * ANGLE_BIN_COUNT) % ANGLE_BIN_COUNT;
 }
 
+function selectAngleBins(pixelsByAngle: EdgePixel[][], centerBin: number, spread: number): EdgePixel[][] {
+  return Array.from({ length: 2 * spread + 1 }, (_, index) =>
+    pixelsByAngle.at((centerBin - spread + index) % ANGLE_BIN_COUNT)!,
+  );
+}
+
 /** Returns the peaks of a Hough transform, strongest first. */
 function findHoughPeaks(pixelsByAngle: EdgePixel[][], { width, height }: Size): Line[] {
   const centerBin = Math.ceil(Math.hypot(width, height) / DISTANCE_BIN_SIZE) + 1;
@@ -76,9 +87,11 @@ function findHoughPeaks(pixelsByAngle: EdgePixel[][], { width, height }: Size): 
   for (let angleBin = 0; angleBin < ANGLE_BIN_COUNT; angleBin++) {
     const [scaleX, scaleY] = [COSINES[angleBin]! / DISTANCE_BIN_SIZE, SINES[angleBin]! / DISTANCE_BIN_SIZE];
     const origin = (angleBin + 1) * rowLength + centerBin + 0.5;
-    for (let offset = -VOTE_SPREAD; offset <= VOTE_SPREAD; offset++) {
-      for (const { x, y, weight } of pixelsByAngle.at((angleBin + offset) % ANGLE_BIN_COUNT)!)
+    for (const pixels of selectAngleBins(pixelsByAngle, angleBin, VOTE_SPREAD)) {
+      for (let index = 0; index < pixels.length; index++) {
+        const { x, y, weight } = pixels[index]!;
         votes[(origin + x * scaleX + y * scaleY) | 0]! += weight * weight;
+      }
     }
   }
   const neighborOffsets = [1, rowLength - 1, rowLength, rowLength + 1];
@@ -97,17 +110,24 @@ function findHoughPeaks(pixelsByAngle: EdgePixel[][], { width, height }: Size): 
   });
 }
 
-function findInliers(line: Line, pixelsByAngle: EdgePixel[][]): EdgePixel[] {
-  const { normalX, normalY, distance } = line;
-  const angleBin = getAngleBin(line);
-  const inliers: EdgePixel[] = [];
-  for (let offset = -INLIER_SPREAD; offset <= INLIER_SPREAD; offset++) {
-    for (const pixel of pixelsByAngle.at((angleBin + offset) % ANGLE_BIN_COUNT)!) {
+function findNearbyPixels(
+  { normalX, normalY, distance }: Line,
+  pixelGroups: EdgePixel[][],
+  maxDistance: number,
+): EdgePixel[] {
+  const nearbyPixels: EdgePixel[] = [];
+  for (const pixels of pixelGroups) {
+    for (let index = 0; index < pixels.length; index++) {
+      const pixel = pixels[index]!;
       const residual = pixel.x * normalX + pixel.y * normalY - distance;
-      if (residual < MAX_INLIER_DISTANCE && residual > -MAX_INLIER_DISTANCE) inliers.push(pixel);
+      if (residual < maxDistance && residual > -maxDistance) nearbyPixels.push(pixel);
     }
   }
-  return inliers;
+  return nearbyPixels;
+}
+
+function sumVotes(pixels: EdgePixel[]): number {
+  return pixels.reduce((sum, { weight }) => sum + weight * weight, 0);
 }
 
 /** Returns the strongest distinct straight lines through `edgePixels`. */
@@ -118,12 +138,19 @@ export function findLines(edgePixels: EdgePixel[], size: Size): Line[] {
   const usedPixels = new Set<EdgePixel>();
   for (const peak of findHoughPeaks(pixelsByAngle, size)) {
     if (lines.filter((line) => Math.abs(getSine(line, peak)) < 0.05).length >= MAX_PARALLEL_LINE_COUNT) continue;
-    const peakInliers = findInliers(peak, pixelsByAngle);
-    if (peakInliers.filter((pixel) => usedPixels.has(pixel)).length > 0.7 * peakInliers.length) continue;
+    const nearbyPixels = findNearbyPixels(
+      peak,
+      selectAngleBins(pixelsByAngle, getAngleBin(peak), INLIER_SPREAD),
+      MAX_CURL_DISTANCE,
+    );
+    const peakInliers = findNearbyPixels(peak, [nearbyPixels], MAX_INLIER_DISTANCE);
+    if (sumVotes(peakInliers.filter((pixel) => usedPixels.has(pixel))) > MAX_SHARED_VOTES * sumVotes(peakInliers))
+      continue;
     const line = fitLine(peak, peakInliers);
-    const inliers = findInliers(line, pixelsByAngle);
+    const inliers = findNearbyPixels(line, [nearbyPixels], MAX_INLIER_DISTANCE);
     inliers.forEach((pixel) => usedPixels.add(pixel));
-    if (inliers.length > 0) lines.push({ ...line, inliers });
+    if (inliers.length > 0)
+      lines.push({ ...line, inliers, curlPixels: nearbyPixels.filter(({ isThinLine }) => !isThinLine) });
     if (lines.length === MAX_LINE_COUNT) break;
   }
   return lines;

@@ -7,6 +7,7 @@ const OVERSHOOT_GAP = 3;
 const OVERSHOOT_LENGTH = 12;
 /** The mean edge weight at which a side neither raises nor lowers the score of an outline. */
 const NEUTRAL_SUPPORT = 0.25;
+const CURL_SUPPORT = 0.6;
 const GAP_PENALTY = 0.5;
 const MIN_COVERAGE = 0.5;
 const OVERSHOOT_PENALTY = 2;
@@ -16,8 +17,8 @@ export interface SideLine extends Line {
   origin: number;
   support: Float32Array;
   coverage: Float32Array;
-  innerWhiteness: Float32Array;
-  outerWhiteness: Float32Array;
+  innerLightness: Float32Array;
+  outerLightness: Float32Array;
 }
 
 export interface SideMeasurement {
@@ -25,8 +26,8 @@ export interface SideMeasurement {
   /** The fraction of the side that has an edge. */
   coverage: number;
   /** Means beside the line. */
-  innerWhiteness: number;
-  outerWhiteness: number;
+  innerLightness: number;
+  outerLightness: number;
 }
 
 function accumulate(values: Float32Array): Float32Array {
@@ -34,20 +35,23 @@ function accumulate(values: Float32Array): Float32Array {
   return values;
 }
 
-/** The lowest color channel, which is high only for a light, unsaturated surface. It is 0 outside the image. */
-export function getWhiteness({ width, height, pixels }: RgbaImage, x: number, y: number): number {
+/** The HSL lightness, which is high for white and for tinted paper. It is 0 outside the image. */
+export function getLightness({ width, height, pixels }: RgbaImage, x: number, y: number): number {
   if (x < 0 || y < 0 || x >= width || y >= height) return 0;
   const offset = 4 * ((y | 0) * width + (x | 0));
-  return Math.min(pixels[offset]!, pixels[offset + 1]!, pixels[offset + 2]!);
+  const red = pixels[offset]!;
+  const green = pixels[offset + 1]!;
+  const blue = pixels[offset + 2]!;
+  return (Math.min(red, green, blue) + Math.max(red, green, blue)) / 2;
 }
 
-function sampleWhiteness(image: RgbaImage, line: Line, offset: number, origin: number): Float32Array {
+function sampleLightness(image: RgbaImage, line: Line, offset: number, origin: number): Float32Array {
   const { normalX, normalY } = line;
   const values = new Float32Array(2 * origin + 1);
   let x = (line.distance + offset) * normalX - origin * normalY;
   let y = (line.distance + offset) * normalY + origin * normalX;
   for (let index = 0; index < values.length; index++, x += normalY, y -= normalX) {
-    if (x >= 0 && y >= 0) values[index] = getWhiteness(image, x, y);
+    if (x >= 0 && y >= 0) values[index] = getLightness(image, x, y);
   }
   return values;
 }
@@ -57,16 +61,18 @@ export function createSideLines(line: Line, image: RgbaImage): [SideLine, SideLi
   const origin = Math.ceil(Math.hypot(image.width, image.height));
   const support = new Float32Array(2 * origin + 1);
   const coverage = new Float32Array(2 * origin + 1);
-  for (const { x, y, weight } of line.inliers) {
+  const addSupport = ({ x, y, weight }: EdgePixel, factor: number): void => {
     // Pixels on a diagonal are more than one unit apart, so each covers two positions.
     const start = origin + Math.floor(getPosition(line, x, y));
     for (let index = start; index <= start + 1; index++) {
-      support[index] = Math.max(support[index]!, weight);
+      support[index] = Math.max(support[index]!, factor * weight);
       coverage[index] = 1;
     }
-  }
-  const inner = sampleWhiteness(image, line, SAMPLE_DISTANCE, origin);
-  const outer = sampleWhiteness(image, line, -SAMPLE_DISTANCE, origin);
+  };
+  line.inliers.forEach((pixel) => addSupport(pixel, 1));
+  line.curlPixels?.forEach((pixel) => addSupport(pixel, CURL_SUPPORT));
+  const inner = sampleLightness(image, line, SAMPLE_DISTANCE, origin);
+  const outer = sampleLightness(image, line, -SAMPLE_DISTANCE, origin);
   const createSideLine = (sign: 1 | -1): SideLine => {
     const sumValues = (values: Float32Array): Float32Array =>
       accumulate(sign > 0 ? values.slice() : values.slice().reverse());
@@ -78,8 +84,8 @@ export function createSideLines(line: Line, image: RgbaImage): [SideLine, SideLi
       origin,
       support: sumValues(support),
       coverage: sumValues(coverage),
-      innerWhiteness: sumValues(sign > 0 ? inner : outer),
-      outerWhiteness: sumValues(sign > 0 ? outer : inner),
+      innerLightness: sumValues(sign > 0 ? inner : outer),
+      outerLightness: sumValues(sign > 0 ? outer : inner),
     };
   };
   return [createSideLine(1), createSideLine(-1)];
@@ -114,7 +120,7 @@ export function measureSide(line: SideLine, startPosition: number, endPosition: 
   return {
     score,
     coverage,
-    innerWhiteness: sumRange(line.innerWhiteness, start, end) / length,
-    outerWhiteness: sumRange(line.outerWhiteness, start, end) / length,
+    innerLightness: sumRange(line.innerLightness, start, end) / length,
+    outerLightness: sumRange(line.outerLightness, start, end) / length,
   };
 }
