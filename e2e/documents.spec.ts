@@ -66,7 +66,8 @@ test('a document captured offline becomes ready after a reload and a reconnectio
   await getButton(page, 'Finish').click();
   await expect(getVisibleText(page, /read when you’re back online/)).toBeVisible();
 
-  // A phone has the app installed, so its own files stay available.
+  // A phone has the app installed. Chromium treats a page that is served this way as a public site.
+  await context.grantPermissions(['local-network-access']);
   await context.route(`${new URL(page.url()).origin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );

@@ -1,10 +1,10 @@
-import type { TextBlock } from '@translator-scanner/contracts';
 import type { AppStorage } from '@translator-scanner/mobile/src/database/database';
 import { finishCaptures } from '@translator-scanner/mobile/src/database/document-repository';
 import { addPage, type Page, type ScannedPage } from '@translator-scanner/mobile/src/database/page-repository';
 import type { RenderedPage } from '@translator-scanner/mobile/src/domain/pages/page-adjustments';
 import type { PageContent } from '@translator-scanner/mobile/src/domain/pages/page-content';
 import { getImageCorners } from '@translator-scanner/mobile/src/domain/pages/page-geometry';
+import { createTextBlock, createTextLine } from './text-blocks';
 
 const PAGE_SIZE = { width: 1000, height: 1400 };
 
@@ -42,24 +42,9 @@ export async function insertDocument(
 /** Each block is a list of lines. Lines are 800 × 40 pixels, 50 pixels apart, starting at (100, 100). */
 export function createPageContent(blockLines: string[][], overrides: Partial<PageContent> = {}): PageContent {
   let top = 50;
-  const textBlocks = blockLines.map((lineTexts): TextBlock => ({
-    text: lineTexts.join(' '),
-    textColor: '#000000',
-    backgroundColor: '#ffffff',
-    lines: lineTexts.map((text) => {
-      top += 50;
-      return {
-        text,
-        confidence: 1,
-        cornerPoints: [
-          [100, top],
-          [900, top],
-          [900, top + 40],
-          [100, top + 40],
-        ],
-      };
-    }),
-  }));
+  const textBlocks = blockLines.map((lineTexts) =>
+    createTextBlock(...lineTexts.map((text) => createTextLine(text, [100, (top += 50)], 800))),
+  );
   const text = textBlocks.map((block) => block.text).join('\n');
   return { ...PAGE_SIZE, id: 'page', imagePath: 'pages/page.jpg', detectedLang: 'en', text, textBlocks, ...overrides };
 }

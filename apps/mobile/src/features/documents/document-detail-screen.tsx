@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/list-row';
 import { RecordFallbackScreen } from '../../ui/record-fallback-screen';
 import { Screen } from '../../ui/screen';
 import { copyText } from '../../ui/text-actions';
+import { showToast } from '../../ui/toast';
 import { createDocumentFile } from '../document-export/document-files';
 import { ExportButtons } from '../document-export/export-buttons';
 import { useFileExport } from '../document-export/use-file-export';
@@ -32,7 +33,10 @@ function DocumentDetail({ document, pages }: { document: ScannedDocument; pages:
   const { id, title } = document;
   const fileExport = useFileExport({
     title,
-    getPages: () => listPageContents(storage, id),
+    getPages() {
+      if (document.status !== 'ready') showToast(t('documents.partial'));
+      return listPageContents(storage, id);
+    },
     createFile: createDocumentFile,
   });
   const text = joinPageTexts(pages.map((page) => page.text));

@@ -3,6 +3,7 @@ import { useEffect, type ReactNode } from 'react';
 import { create } from 'zustand';
 import type { ServerStatusService } from '../../api/server-status-service';
 import { ServiceError } from '../../api/service-error';
+import type { AppStorage } from '../../database/database';
 import { DOCUMENT_TABLES, finishCaptures } from '../../database/document-repository';
 import { listQueuedPages } from '../../database/page-text-repository';
 import { invalidateTables, useStorage, useStorageMutation, useStorageQuery } from '../../database/storage-queries';
@@ -16,6 +17,10 @@ const RESTART_INTERVAL_MS = 500;
 
 /** `pauseError` is the reason that pending pages are waiting. */
 export const useReadingState = create<{ activePageIds: string[]; pauseError?: unknown }>(() => ({ activePageIds: [] }));
+
+async function hasQueuedPages(storage: AppStorage): Promise<boolean> {
+  return (await listQueuedPages(storage, 1)).length > 0;
+}
 
 /** Rejects while the server cannot read, without uploading a page. */
 async function probeServer(service: ServerStatusService): Promise<void> {
@@ -32,11 +37,7 @@ export function ReadingQueue(): ReactNode {
   const { mutate: finishInterruptedCaptures } = useStorageMutation(DOCUMENT_TABLES, finishCaptures);
   useEffect(() => finishInterruptedCaptures(), [finishInterruptedCaptures]);
 
-  const { data: hasQueuedPages = false } = useStorageQuery(
-    DOCUMENT_TABLES,
-    ['hasQueuedPages'],
-    async () => (await listQueuedPages(storage, 1)).length > 0,
-  );
+  const { data: isEnabled = false } = useStorageQuery(DOCUMENT_TABLES, ['hasQueuedPages'], hasQueuedPages);
   useQuery({
     queryKey: [SERVER_QUERY_KEY, 'readQueuedPages'],
     async queryFn({ client, signal }) {
@@ -45,7 +46,7 @@ export function ReadingQueue(): ReactNode {
         void invalidateTables(client, DOCUMENT_TABLES);
       };
       try {
-        if (useReadingState.getState().pauseError)
+        if (useReadingState.getState().pauseError && (await hasQueuedPages(storage)))
           await probeServer(serverStatusService).catch((error) => isServerUnavailable(error) && Promise.reject(error));
         await readQueuedPages({ storage, translationService, signal, onProgress });
         return null;
@@ -54,7 +55,7 @@ export function ReadingQueue(): ReactNode {
         throw pauseError;
       }
     },
-    enabled: hasQueuedPages,
+    enabled: isEnabled,
     networkMode: 'online',
     staleTime: 0,
     retry: true,

@@ -23,7 +23,7 @@ function createLevelsMatrix(blackPoint: number, whitePoint: number, isGrayscale:
 }
 
 const LEVELS_MATRICES = {
-  enhanced: createLevelsMatrix(0.12, 0.9, false),
+  enhanced: createLevelsMatrix(0.25, 0.92, false),
   // A short ramp keeps the edges of letters smooth, which a threshold would not.
   blackAndWhite: createLevelsMatrix(0.5, 0.84, true),
 };

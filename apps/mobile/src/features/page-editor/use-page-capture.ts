@@ -1,5 +1,5 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_TABLES, finishCaptures, MAX_PAGE_COUNT } from '../../database/document-repository';
 import { addPage, retakePage, type Page } from '../../database/page-repository';
@@ -32,6 +32,7 @@ export function usePageCapture(parameters: { documentId?: string; retakePageId?:
   const [documentId, setDocumentId] = useState(parameters.documentId);
   const [view, setView] = useState<CaptureView>({ name: 'camera', retakePageId: parameters.retakePageId });
   const [previewIndex, setPreviewIndex] = useState(0);
+  const isClosedRef = useRef(false);
   const pages = usePages(documentId).data ?? [];
 
   async function storePhotos(source: PhotoSource): Promise<void> {
@@ -55,6 +56,8 @@ export function usePageCapture(parameters: { documentId?: string; retakePageId?:
       }
     } finally {
       renderer.clearPreview();
+      // A page that was stored after the screen closed has reopened the capture.
+      if (isClosedRef.current) await finishCaptures(storage);
       await Promise.allSettled(uris.map((uri) => storage.fileStore.deleteTemporaryFile(uri)));
     }
     if (failureCount > 0) showToast(t('pageEditor.unreadablePhotos', { count: failureCount }));
@@ -62,14 +65,16 @@ export function usePageCapture(parameters: { documentId?: string; retakePageId?:
       showToast(t('pageEditor.photosOverLimit', { limit: MAX_PAGE_COUNT }));
   }
 
-  // Mutations with one scope run in order, so a photo that is still being stored is included when the capture ends.
-  const options = {
-    scope: { id: 'pageCapture' },
-    onSettled: () => void invalidateTables(queryClient, DOCUMENT_TABLES),
-  };
-  const { mutate: addPhotos, isPending } = useMutation({ ...options, mutationFn: storePhotos });
-  const { mutate: finishCapture } = useMutation({ ...options, mutationFn: () => finishCaptures(storage) });
-  useEffect(() => () => finishCapture(), [finishCapture]);
+  const onSettled = (): void => void invalidateTables(queryClient, DOCUMENT_TABLES);
+  const { mutate: addPhotos, isPending } = useMutation({ mutationFn: storePhotos, onSettled });
+  const { mutate: finishCapture } = useMutation({ mutationFn: () => finishCaptures(storage), onSettled });
+  useEffect(() => {
+    isClosedRef.current = false;
+    return () => {
+      isClosedRef.current = true;
+      finishCapture();
+    };
+  }, [finishCapture]);
 
   const getVisibleView = (): CaptureView => {
     if (renderer.previewUri) return { name: 'review', pageIndex: previewIndex };

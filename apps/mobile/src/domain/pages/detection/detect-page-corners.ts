@@ -106,7 +106,7 @@ export function detectPageCorners(image: RgbaImage): CornerPoints | undefined {
   let best: { score: number; sides?: Side[] } = { score: MIN_SCORE };
   forEachOutline(lines, image, (sides) => {
     const score = scoreOutline(sides, peakLightness);
-    if (score > best.score && !sides.some(excludesPrint) && isPlausiblePage(sides, image)) best = { score, sides };
+    if (score > best.score && !excludesPrint(sides) && isPlausiblePage(sides, image)) best = { score, sides };
   });
   if (!best.sides) return undefined;
   const corners = refineCorners(best.sides.map(({ line }) => line)).map((corner) =>

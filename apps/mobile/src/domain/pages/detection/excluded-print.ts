@@ -42,7 +42,7 @@ function doesPaperContinue({ line, start, end }: Side, image: RgbaImage): boolea
       Math.abs(pixels[outer + channel]! - pixels[inner + channel]!) <= MAX_COLOR_DIFFERENCE * pixels[inner + channel]!;
     if ([0, 1, 2].every(isSimilar)) paperCount++;
   }
-  return paperCount >= 0.75 * SAMPLE_COUNT;
+  return paperCount >= 0.6 * SAMPLE_COUNT;
 }
 
 function countPixelsBeyond({ line, start, end }: Side, pixels: EdgePixel[]): number {
@@ -55,20 +55,22 @@ function countPixelsBeyond({ line, start, end }: Side, pixels: EdgePixel[]): num
   return count;
 }
 
-/**
- * Returns a predicate that is true for a side with printed paper beyond it. Such a side is a rule, a fold or a line of
- * text on a page that fills the photo, and cropping there would hide text.
- */
-export function createExcludedPrintCheck(edgePixels: EdgePixel[], image: RgbaImage): (side: Side) => boolean {
-  const printPixels = edgePixels.filter(({ contrast, isThinLine }) => isThinLine && contrast >= MIN_PRINT_CONTRAST);
+/** Many candidate outlines share a side. */
+function memoizeBySide(predicate: (side: Side) => boolean): (side: Side) => boolean {
   const results = new Map<Side, boolean>();
-  return (side) => {
-    const excludesPrint =
-      results.get(side) ??
-      (!isImageBorder(side.line) &&
-        doesPaperContinue(side, image) &&
-        countPixelsBeyond(side, printPixels) > MAX_EXCLUDED_PRINT_PIXELS);
-    results.set(side, excludesPrint);
-    return excludesPrint;
+  return (side) => results.get(side) ?? results.set(side, predicate(side)).get(side)!;
+}
+
+/**
+ * Returns a predicate that is true for an outline with printed paper beyond it. Such an outline follows a figure, a rule
+ * or a fold on a page that fills the photo, and cropping there would hide text.
+ */
+export function createExcludedPrintCheck(edgePixels: EdgePixel[], image: RgbaImage): (sides: Side[]) => boolean {
+  const printPixels = edgePixels.filter(({ contrast, isThinLine }) => isThinLine && contrast >= MIN_PRINT_CONTRAST);
+  const isOnPaper = memoizeBySide((side) => doesPaperContinue(side, image));
+  const hasPrintBeyond = memoizeBySide((side) => countPixelsBeyond(side, printPixels) > MAX_EXCLUDED_PRINT_PIXELS);
+  return (sides) => {
+    const isFigure = sides.every(({ innerLightness, outerLightness }) => innerLightness < outerLightness);
+    return sides.some((side) => !isImageBorder(side.line) && (isFigure || isOnPaper(side)) && hasPrintBeyond(side));
   };
 }
