@@ -142,7 +142,7 @@ test('edited text reaches search, the clipboard, every export and the Translate 
   }
   await getButton(page, 'Translate').click();
   await expect(page.getByRole('tab', { name: 'Translate', selected: true })).toBeVisible();
-  await expect(page.getByRole('textbox')).toHaveValue(combinedText);
+  await expect(page.getByRole('textbox', { name: 'Text to translate' })).toHaveValue(combinedText);
 });
 
 test('a whole-document translation can be cancelled, continued and exported in the layout of the scan', async ({

@@ -49,10 +49,15 @@ export class SkiaScope {
   }
 
   /** Returns a shader that maps the `corners` of `image` onto a rectangle of `size`. */
-  createWarpShader(image: SkImage, size: Size, corners: CornerPoints = getImageCorners(getImageSize(image))): SkShader {
+  createWarpShader(
+    image: SkImage,
+    size: Size,
+    corners: CornerPoints = getImageCorners(getImageSize(image)),
+    mipmapMode = MipmapMode.None,
+  ): SkShader {
     const matrix = Skia.Matrix(computeFlatteningMatrix(corners, size));
     return this.addResource(
-      image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, MipmapMode.None, matrix),
+      image.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Linear, mipmapMode, matrix),
     );
   }
 
@@ -65,15 +70,10 @@ export class SkiaScope {
     return this.addResource(surface.makeImageSnapshot());
   }
 
-  /** Samples a mipmap, so that no source pixel is skipped. */
+  /** Uses a shader because `drawImageRect` ignores mipmaps, and would skip most source pixels. */
   resizeImage(image: SkImage, longEdge: number): SkImage {
-    const { width, height } = scaleToLongEdge(getImageSize(image), longEdge);
-    const surface = this.addResource(Skia.Surface.Make(width, height));
-    const source = Skia.XYWHRect(0, 0, image.width(), image.height());
-    surface
-      .getCanvas()
-      .drawImageRectOptions(image, source, Skia.XYWHRect(0, 0, width, height), FilterMode.Linear, MipmapMode.Nearest);
-    return this.addResource(surface.makeImageSnapshot());
+    const size = scaleToLongEdge(getImageSize(image), longEdge);
+    return this.renderShader(this.createWarpShader(image, size, undefined, MipmapMode.Nearest), size);
   }
 }
 
