@@ -1,6 +1,6 @@
 import { openAsBlob } from 'node:fs';
 
-export interface StoredTensor {
+interface StoredTensor {
   /** Row-major: the last dimension is contiguous. */
   shape: number[];
   readValues(): Promise<Float32Array>;

@@ -1,6 +1,6 @@
 import type { TranslationEngine } from './translation-engine.ts';
 
-export interface KnownAnswer {
+interface KnownAnswer {
   text: string;
   source: string;
   target: string;

@@ -18,7 +18,7 @@ export interface SegmentResult {
   isTruncated: boolean;
 }
 
-export interface SegmentationOptions {
+interface SegmentationOptions {
   /** In code points. */
   maxSegmentLength: number;
   isSingleSentence: boolean;
