@@ -1,7 +1,7 @@
 import { getBounds, type Bounds, type CornerPoints } from '@translator-scanner/contracts';
 import { polygonContains } from 'd3-polygon';
 import type { Region } from 'sharp';
-import { createBox, expandBounds, getArea, getCenter } from '../geometry.ts';
+import { createBox, expandBounds, getArea, getCenter, getThickness } from '../geometry.ts';
 import type { RgbImage } from '../image/rgb-image.ts';
 
 const COARSE_PIXEL_COUNT = 330_000;
@@ -13,9 +13,11 @@ const TEXT_THRESHOLD = 0.2;
 const TRACE_THRESHOLD = 0.02;
 const MIN_PROBABILITY = 0.5;
 const RESOLVED_PROBABILITY = 0.7;
+const MIN_PAGE_LINE_ASPECT_RATIO = 18;
 /** Lengths are in pixels of the model's input. */
 const MIN_KERNEL_THICKNESS = 2.5;
 const RESOLVED_KERNEL_THICKNESS = 5;
+const RESOLVED_PAGE_KERNEL_THICKNESS = 8;
 const REGION_MARGIN = { x: 12, y: 6 };
 
 interface Detection {
@@ -31,10 +33,21 @@ export type RegionDetector = (
   scale: number,
 ) => Promise<(threshold: number) => Detection[]>;
 
-function selectBoxes(detections: Detection[], minProbability: number, minKernelThickness: number): CornerPoints[] {
+function selectTextBoxes(detections: Detection[]): CornerPoints[] {
   return detections
-    .filter(({ probability, kernelThickness }) => probability > minProbability && kernelThickness >= minKernelThickness)
+    .filter(
+      ({ probability, kernelThickness }) => probability > MIN_PROBABILITY && kernelThickness >= MIN_KERNEL_THICKNESS,
+    )
     .map(({ box }) => box);
+}
+
+/** The lines of a page lie close together, so their boxes need more precision. */
+function isResolved({ box, probability, kernelThickness }: Detection): boolean {
+  const isPageLine = getArea(box) / getThickness(box) ** 2 > MIN_PAGE_LINE_ASPECT_RATIO;
+  return (
+    probability > RESOLVED_PROBABILITY &&
+    kernelThickness >= (isPageLine ? RESOLVED_PAGE_KERNEL_THICKNESS : RESOLVED_KERNEL_THICKNESS)
+  );
 }
 
 function intersects(first: Bounds, second: Bounds): boolean {
@@ -80,14 +93,9 @@ export async function detectCoarseToFine(
   const getScale = (pixelCount: number): number => Math.min(1, Math.sqrt(pixelCount / (width * height)));
   const coarseScale = Math.max(MIN_COARSE_SCALE, getScale(COARSE_PIXEL_COUNT));
   const listCoarseDetections = await detectRegion(image, { left: 0, top: 0, width, height }, coarseScale);
-  if (coarseScale === 1)
-    return selectBoxes(listCoarseDetections(TEXT_THRESHOLD), MIN_PROBABILITY, MIN_KERNEL_THICKNESS);
+  if (coarseScale === 1) return selectTextBoxes(listCoarseDetections(TEXT_THRESHOLD));
 
-  const resolvedBoxes = selectBoxes(
-    listCoarseDetections(TEXT_THRESHOLD),
-    RESOLVED_PROBABILITY,
-    RESOLVED_KERNEL_THICKNESS,
-  );
+  const resolvedBoxes = selectTextBoxes(listCoarseDetections(TEXT_THRESHOLD).filter(isResolved));
   const regions = listCoarseDetections(TRACE_THRESHOLD)
     .filter(
       ({ box }) =>
@@ -102,7 +110,7 @@ export async function detectCoarseToFine(
   for (const region of regions) {
     signal.throwIfAborted();
     const listDetections = await detectRegion(image, clipToImage(region, image), getScale(MAX_FINE_PIXEL_COUNT));
-    fineBoxes.push(...selectBoxes(listDetections(TEXT_THRESHOLD), MIN_PROBABILITY, MIN_KERNEL_THICKNESS));
+    fineBoxes.push(...selectTextBoxes(listDetections(TEXT_THRESHOLD)));
   }
 
   // The fine pass replaces the lines that it saw whole. A line that a region cuts keeps its longer detection.

@@ -46,7 +46,6 @@ export function createTesseractLineRecognizer(
   { model, script, excludedLetters = '' }: TesseractProfile,
 ): LineRecognizer {
   const parameters = {
-    tessedit_pageseg_mode: Tesseract.PSM.RAW_LINE,
     tessedit_char_blacklist: excludedLetters,
     tessedit_do_invert: '0',
     // In right-to-left text this option assigns each space to the wrong word.
@@ -55,7 +54,16 @@ export function createTesseractLineRecognizer(
   return async (image, box) => {
     const width = Math.min(MAX_INPUT_WIDTH, Math.max(MIN_INPUT_WIDTH, Math.round(getAspectRatio(box) * INPUT_HEIGHT)));
     const input = normalizeContrast(cropBox(image, box, width, INPUT_HEIGHT));
-    const page = await pool.recognizeImage(model, input, parameters, { blocks: true });
-    return extractWords(page, width);
+    // SINGLE_LINE ignores noise and scraps of the neighboring lines, but finds no line in some lettering.
+    for (const mode of [Tesseract.PSM.SINGLE_LINE, Tesseract.PSM.RAW_LINE]) {
+      const page = await pool.recognizeImage(
+        model,
+        input,
+        { ...parameters, tessedit_pageseg_mode: mode },
+        { blocks: true },
+      );
+      if (page.text.trim() !== '') return extractWords(page, width);
+    }
+    return [];
   };
 }
