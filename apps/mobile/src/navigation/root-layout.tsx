@@ -4,6 +4,9 @@ import { ReadingQueue } from '../features/documents/reading-queue';
 import { useInterruptedTurnRecovery } from '../features/voice/use-turn-context';
 import { useColors } from '../ui/theme';
 
+// On iOS 26 a swipe from anywhere closes a screen by default, which would interrupt hold-to-talk and photo panning.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootLayout(): ReactNode {
   const { accent, background, surface, text, border } = useColors();
   useInterruptedTurnRecovery();
@@ -16,7 +19,7 @@ export function RootLayout(): ReactNode {
   );
   return (
     <ThemeProvider value={theme}>
-      <Stack screenOptions={{ headerShown: false }} />
+      <Stack screenOptions={SCREEN_OPTIONS} />
       <ReadingQueue />
     </ThemeProvider>
   );

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet } from 'react-native';
+import { Modal, Platform, ScrollView, StyleSheet } from 'react-native';
 import { AppText } from './app-text';
 import { Button, ButtonRow } from './button';
 import { Card } from './card';
@@ -18,12 +18,23 @@ interface ConfirmDialogProps {
 /** Confirms a destructive action. It is open while it is mounted. Over a sheet, render it inside that sheet, as iOS requires. */
 export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onClose }: ConfirmDialogProps): ReactNode {
   const { t } = useTranslation();
+  const [isDismissing, setIsDismissing] = useState(false);
   const confirmAction = (): void => {
     onClose();
     onConfirm();
   };
+  // iOS leaves a sheet on screen when it unmounts together with its dialog, so the dialog is dismissed first.
+  const handleConfirmPress = Platform.OS === 'ios' ? () => setIsDismissing(true) : confirmAction;
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Modal
+      visible={!isDismissing}
+      onDismiss={isDismissing ? confirmAction : undefined}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
       <ScrollView style={styles.backdrop} contentContainerStyle={styles.container} alwaysBounceVertical={false}>
         <Card style={styles.dialog}>
           <AppText role="heading" variant="heading">
@@ -34,7 +45,7 @@ export function ConfirmDialog({ title, message, confirmLabel, onConfirm, onClose
           </AppText>
           <ButtonRow>
             <Button variant="secondary" label={t('common.cancel')} onPress={onClose} />
-            <Button variant="danger" label={confirmLabel} onPress={confirmAction} />
+            <Button variant="danger" label={confirmLabel} onPress={handleConfirmPress} />
           </ButtonRow>
         </Card>
       </ScrollView>

@@ -33,7 +33,8 @@ export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetP
   const { panHandlers } = useMemo(
     () =>
       PanResponder.create({
-        onMoveShouldSetPanResponder: (_event, { dy }) => dy > SPACING.sm,
+        // A native Modal takes every unclaimed touch at its start, after which no descendant is asked on a move.
+        onStartShouldSetPanResponder: () => true,
         onPanResponderMove: (_event, { dy }) => offset.set(Math.max(0, dy)),
         onPanResponderEnd: (_event, { dy }) => {
           offset.set(withTiming(0, { duration: ANIMATION_DURATION_MS }));

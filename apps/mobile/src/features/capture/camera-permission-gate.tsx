@@ -20,7 +20,9 @@ interface CameraPermissionGateProps {
   children: ReactNode;
 }
 
-/** Asks for camera permission when its screen is first shown, and renders `children` once it is granted. */
+let hasRequestedPermission = false;
+
+/** Asks for camera permission at most once per launch, and renders `children` once it is granted. */
 export function CameraPermissionGate({
   explanation,
   alternativeAction,
@@ -33,7 +35,12 @@ export function CameraPermissionGate({
   const [permission, requestPermission, getPermission] = useCameraPermissions({ get: false });
   useFocusEffect(
     useCallback(() => {
-      void getPermission().then(({ status }) => status === 'undetermined' && void requestPermission());
+      void getPermission().then(({ granted, canAskAgain }) => {
+        // Android reports an expired "Only this time" permission as denied, although it can be requested again.
+        if (granted || !canAskAgain || hasRequestedPermission) return;
+        hasRequestedPermission = true;
+        void requestPermission();
+      });
       const subscription = AppState.addEventListener('change', (state) => state === 'active' && void getPermission());
       return () => subscription.remove();
     }, [getPermission, requestPermission]),
