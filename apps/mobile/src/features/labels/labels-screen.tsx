@@ -6,11 +6,11 @@ import { MAX_LABEL_COUNT } from '../../domain/labels/label-sheet-html';
 import { formatNumber } from '../../i18n/formatting';
 import { Button } from '../../ui/button';
 import { ChoiceRow } from '../../ui/choice-row';
-import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { NoMatchesView } from '../../ui/state-view';
 import { showToast } from '../../ui/toast';
+import { PriceItemList } from '../prices/price-item-list';
 import { PriceText } from '../prices/price-text';
 import { usePriceSearch } from '../prices/use-price-search';
 import { LabelOptionsSheet } from './label-options-sheet';
@@ -57,7 +57,7 @@ export function LabelsScreen(): ReactNode {
         />
       }
     >
-      <PagedList
+      <PriceItemList
         query={items}
         renderRow={(item) => (
           <ChoiceRow

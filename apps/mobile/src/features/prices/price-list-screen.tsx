@@ -5,7 +5,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import Share2 from 'lucide-react-native/icons/share-2';
 import Tags from 'lucide-react-native/icons/tags';
 import Trash from 'lucide-react-native/icons/trash';
-import { memo, useState, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { countPriceItems, deleteAllPriceItems, type PriceItem } from '../../database/price-item-repository';
 import { useStorageMutation, useStorageQuery } from '../../database/storage-queries';
@@ -15,13 +15,13 @@ import { Button } from '../../ui/button';
 import { ConfirmDialog } from '../../ui/confirm-dialog';
 import { IconButton } from '../../ui/icon-button';
 import { ListRow } from '../../ui/list-row';
-import { PagedList } from '../../ui/paged-list';
 import { Screen } from '../../ui/screen';
 import { SearchField } from '../../ui/search-field';
 import { ShortcutRow } from '../../ui/shortcut-row';
 import { NoMatchesView, StateView } from '../../ui/state-view';
 import { ExportSheet } from './export-sheet';
 import { openNewPriceItem } from './new-item-draft';
+import { PriceItemList } from './price-item-list';
 import { PriceText } from './price-text';
 import { usePriceSearch } from './use-price-search';
 
@@ -34,6 +34,10 @@ const PriceItemRow = memo(function PriceItemRow({ item }: { item: PriceItem }): 
     </ListRow>
   );
 });
+
+function renderItemRow(item: PriceItem): ReactElement {
+  return <PriceItemRow item={item} />;
+}
 
 export function PriceListScreen(): ReactNode {
   const { t } = useTranslation();
@@ -84,9 +88,9 @@ export function PriceListScreen(): ReactNode {
       }
       footer={hasItems && <Button {...addAction} />}
     >
-      <PagedList
+      <PriceItemList
         query={items}
-        renderRow={(item) => <PriceItemRow item={item} />}
+        renderRow={renderItemRow}
         emptyView={
           hasItems ? (
             <NoMatchesView onClear={() => setSearchText('')} />
