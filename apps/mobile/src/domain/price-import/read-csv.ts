@@ -35,7 +35,7 @@ export function readCsvRows(text: string, options?: TaskOptions): Promise<string
   const rows: string[][] = [];
   let filledRowCount = 0;
   return new Promise((resolve, reject) => {
-    const configuration: Papa.ParseLocalConfig<string[]> = {
+    const configuration: Papa.ParseLocalConfig<string[], Papa.LocalFile> = {
       delimiter,
       newline: '\n',
       chunkSize: CHUNK_SIZE,
