@@ -1,7 +1,7 @@
 import { CameraView, type CameraViewProps } from 'expo-camera';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useDeferredValue, useState, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner } from '../../ui/banner';
@@ -11,11 +11,13 @@ import { FIXED_COLORS, SPACING } from '../../ui/theme';
 export function CameraPreview({ cameraRef, ...props }: CameraViewProps & { cameraRef?: Ref<CameraView> }): ReactNode {
   const { t } = useTranslation();
   const isFocused = useIsFocused();
+  // On Android a closing camera view unbinds every camera, so the next one mounts in a later commit.
+  const isCameraMounted = useDeferredValue(isFocused, false) && isFocused;
   const [hasFailed, setHasFailed] = useState(false);
   return (
     <View style={styles.container}>
       {isFocused && <StatusBar style="light" />}
-      {isFocused && !hasFailed && (
+      {isCameraMounted && !hasFailed && (
         <CameraView
           ref={cameraRef}
           facing="back"
