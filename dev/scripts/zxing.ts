@@ -18,7 +18,7 @@ export function decodeBarcodes(image: Uint8Array, options?: ReaderOptions): Prom
   return readBarcodes(image, options);
 }
 
-export interface FrameBarcode {
+interface FrameBarcode {
   text: string;
   format: WriterOptions['format'];
   /** The vertical position of the center, as a fraction of the frame height. */

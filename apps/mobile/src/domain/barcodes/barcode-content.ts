@@ -2,7 +2,7 @@ import { countCodePoints } from '@translator-scanner/contracts';
 import type { Barcode, GeneratedFormat } from './barcode-format';
 import { computeCheckDigit } from './gtin';
 
-export type ContentError =
+type ContentError =
   | { reason: 'empty' | 'digitsOnly' | 'code39Characters' | 'asciiOnly' | 'qrCapacity' }
   | { reason: 'digitCount'; shortLength: number; fullLength: number }
   | { reason: 'checkDigit'; expectedDigit: string }

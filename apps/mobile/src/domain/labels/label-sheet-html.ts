@@ -12,7 +12,7 @@ interface Label extends Scan {
   priceText: string;
 }
 
-export interface LabelSheetOptions {
+interface LabelSheetOptions {
   layout: LabelLayout;
   copyCount: number;
   /** The number of positions that stay empty at the start of a partly used sheet. */

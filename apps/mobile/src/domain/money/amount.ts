@@ -2,7 +2,7 @@ import { findCurrencies } from './currencies';
 
 export type DecimalSeparator = '.' | ',';
 
-export interface DecimalDigits {
+interface DecimalDigits {
   integerDigits: string;
   fractionDigits: string;
 }

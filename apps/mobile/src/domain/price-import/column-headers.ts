@@ -21,7 +21,7 @@ export type ColumnRole =
 /** Column indexes by role. */
 export type ColumnMapping = Partial<Record<ColumnRole, number>>;
 
-export const REQUIRED_ROLES = ['code', 'name', 'price'] as const;
+const REQUIRED_ROLES = ['code', 'name', 'price'] as const;
 export const VARIANT_ROLES = ['variant', 'secondVariant', 'thirdVariant'] as const;
 
 /** `alternatives` are separated by white space. `_` stands for the space that surrounds every word of a folded header. */

@@ -7,11 +7,11 @@ import { RecordFallbackScreen } from '../../ui/record-fallback-screen';
 import { useNewItemDraft } from './new-item-draft';
 import { PriceItemForm } from './price-item-form';
 
-export function NewPriceItemScreen(): ReactNode {
+function NewPriceItemScreen(): ReactNode {
   return <PriceItemForm initialCode={useNewItemDraft().productCode} />;
 }
 
-export function EditPriceItemScreen(): ReactNode {
+function EditPriceItemScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   // The form reads its values once, so each visit has its own query key and never starts from a cached row.
