@@ -1,6 +1,6 @@
 import { executeSql, getButton, getVisibleText } from './support/app-actions.ts';
 import { expect, test } from './support/app-test.ts';
-import { getResultCard, openFrenchTranslator, submitText } from './support/translate-actions.ts';
+import { getResultCard, openFrenchTranslator, stubModelDownload, submitText } from './support/translate-actions.ts';
 
 const UNREACHABLE_MESSAGE = 'Can’t reach the server. Check your connection or the server address.';
 const replyWithError = (status, code) => (route) => route.fulfill({ status, json: { error: { code, message: '' } } });
@@ -40,10 +40,7 @@ test('a request times out after 20 s with Retry', async ({ page }) => {
 });
 
 test('a model download shows progress, and the translation follows it', async ({ page }) => {
-  const status = { state: 'downloading', downloadedBytes: 337e6, totalBytes: 1348e6 };
-  await page.route('**/health/live', (route) =>
-    route.fulfill({ json: { engines: { translation: status, ocr: status, transcription: status } } }),
-  );
+  await stubModelDownload(page);
   await page.route('**/api/translate', replyWithError(503, 'model_loading'));
   await openFrenchTranslator(page);
   await Promise.all([page.waitForResponse('**/api/translate'), submitText(page, 'Good morning')]);

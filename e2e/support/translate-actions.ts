@@ -19,3 +19,11 @@ export async function translateText(page: Page, text: string) {
   await submitText(page, text);
   await expect(getButton(page, 'Save')).toBeEnabled({ timeout: 60_000 });
 }
+
+/** Reports every model as 25% downloaded. */
+export async function stubModelDownload(page: Page) {
+  const status = { state: 'downloading', downloadedBytes: 337e6, totalBytes: 1348e6 };
+  await page.route('**/health/live', (route) =>
+    route.fulfill({ json: { engines: { translation: status, ocr: status, transcription: status } } }),
+  );
+}

@@ -1,7 +1,7 @@
 import { findLanguage, isRightToLeft } from '@translator-scanner/contracts';
 import type { ReactNode } from 'react';
-import { I18nManager, Text, type TextProps, type TextStyle } from 'react-native';
-import { i18n } from '../i18n';
+import { Text, type TextProps, type TextStyle } from 'react-native';
+import { IS_LAYOUT_RTL } from './layout-direction';
 import { TYPOGRAPHY, useColors, type ColorName } from './theme';
 
 interface AppTextProps extends TextProps {
@@ -14,11 +14,9 @@ interface AppTextProps extends TextProps {
 }
 
 export function getTextDirectionStyle(language?: string | null): TextStyle {
-  const contentLanguage = language ? findLanguage(language)?.code : undefined;
-  const isRtl = isRightToLeft(contentLanguage ?? i18n.language);
-  // In a right-to-left layout, React Native swaps "left" and "right".
-  const textAlign = isRtl === Boolean(I18nManager.isRTL) ? 'left' : 'right';
-  return contentLanguage ? { textAlign, writingDirection: isRtl ? 'rtl' : 'ltr' } : { textAlign };
+  if (!language || !findLanguage(language)) return { textAlign: 'start' };
+  const isRtl = isRightToLeft(language);
+  return { textAlign: isRtl === IS_LAYOUT_RTL ? 'start' : 'end', writingDirection: isRtl ? 'rtl' : 'ltr' };
 }
 
 export function AppText({

@@ -6,12 +6,19 @@ import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY, useColors } from './theme'
 /** A themed input with no frame or label. */
 export function PlainTextInput({ style, ...props }: TextInputProps & { 'aria-label': string }): ReactNode {
   const colors = useColors();
+  const followsTextDirection = props.multiline && props.value !== '';
   return (
     <TextInput
       placeholderTextColor={colors.textSecondary}
       cursorColor={colors.accent}
       {...props}
-      style={[styles.plain, props.multiline && styles.multiline, { color: colors.text }, style]}
+      style={[
+        styles.plain,
+        props.multiline && styles.multiline,
+        !followsTextDirection && styles.startAligned,
+        { color: colors.text },
+        style,
+      ]}
     />
   );
 }
@@ -81,6 +88,7 @@ export function TextField({
 const styles = StyleSheet.create({
   plain: { fontSize: TYPOGRAPHY.body.fontSize, minWidth: 0, outlineWidth: 0, outlineStyle: 'solid' },
   multiline: { lineHeight: TYPOGRAPHY.body.lineHeight, textAlignVertical: 'top' },
+  startAligned: { textAlign: 'start' },
   field: { gap: SPACING.xs + 2 },
   frame: { flexDirection: 'row', alignItems: 'center', borderWidth: 1, borderRadius: RADIUS.field },
   input: { flex: 1, minHeight: MIN_TOUCH_SIZE, padding: SPACING.md },

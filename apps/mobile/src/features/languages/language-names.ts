@@ -2,7 +2,8 @@ import { AUTO_DETECT, findLanguage } from '@translator-scanner/contracts';
 import { i18n } from '../../i18n';
 
 export function getLanguageName(code: string): string {
-  return findLanguage(code)?.name ?? i18n.t(code === AUTO_DETECT ? 'languages.detect' : 'languages.unknown');
+  const name = i18n.getResource(i18n.language, 'translation', `languageNames.${code}`) as string | undefined;
+  return name ?? findLanguage(code)?.name ?? i18n.t(code === AUTO_DETECT ? 'languages.detect' : 'languages.unknown');
 }
 
 export function formatLanguagePair(source: string, target: string): string {

@@ -9,6 +9,7 @@ import errors from './errors.json';
 import history from './history.json';
 import languages from './languages.json';
 import pageEditor from './page-editor.json';
+import permissions from './permissions.json';
 import priceImport from './price-import.json';
 import prices from './prices.json';
 import server from './server.json';
@@ -29,6 +30,7 @@ export const ENGLISH_CATALOG = {
   history,
   languages,
   pageEditor,
+  permissions,
   priceImport,
   prices,
   server,
