@@ -1,8 +1,25 @@
 import type { ExpoConfig } from 'expo/config';
+import ar from './src/i18n/locales/ar.json';
+import de from './src/i18n/locales/de.json';
+import en from './src/i18n/locales/en.json';
+import es from './src/i18n/locales/es.json';
+import fr from './src/i18n/locales/fr.json';
+import ja from './src/i18n/locales/ja.json';
+import pt from './src/i18n/locales/pt.json';
+import zhHans from './src/i18n/locales/zh-Hans.json';
 
 const APPLICATION_ID = 'com.translatorscanner.app';
-const CAMERA_PERMISSION = 'The camera is used to translate signs, scan barcodes and scan documents.';
-const MICROPHONE_PERMISSION = 'The microphone is used to translate what you say.';
+const CATALOGS = { en, ar, de, es, fr, ja, pt, 'zh-Hans': zhHans };
+
+function getUsageDescriptions({ permissions }: Pick<typeof en, 'permissions'>): Record<string, string> {
+  return {
+    NSCameraUsageDescription: permissions.camera,
+    NSLocalNetworkUsageDescription: permissions.localNetwork,
+    NSMicrophoneUsageDescription: permissions.microphone,
+    NSPhotoLibraryAddUsageDescription: permissions.addPhotos,
+    NSPhotoLibraryUsageDescription: permissions.photos,
+  };
+}
 
 const { EAS_BUILD_PROFILE = 'development', EXPO_PUBLIC_API_URL } = { ...process.env };
 if (EAS_BUILD_PROFILE !== 'development' && !EXPO_PUBLIC_API_URL?.startsWith('https://')) {
@@ -18,7 +35,14 @@ const config: ExpoConfig = {
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  ios: { bundleIdentifier: APPLICATION_ID, config: { usesNonExemptEncryption: false } },
+  locales: Object.fromEntries(
+    Object.entries(CATALOGS).map(([language, catalog]) => [language, { ios: getUsageDescriptions(catalog) }]),
+  ),
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: getUsageDescriptions(en),
+    config: { usesNonExemptEncryption: false },
+  },
   android: {
     package: APPLICATION_ID,
     allowBackup: false,
@@ -46,16 +70,16 @@ const config: ExpoConfig = {
         dark: { backgroundColor: '#0D1117' },
       },
     ],
-    ['expo-camera', { cameraPermission: CAMERA_PERMISSION, microphonePermission: MICROPHONE_PERMISSION }],
+    ['expo-camera', { cameraPermission: en.permissions.camera, microphonePermission: en.permissions.microphone }],
     [
       'expo-image-picker',
       {
-        photosPermission: 'Photos that you choose are translated or added to a document.',
-        cameraPermission: CAMERA_PERMISSION,
-        microphonePermission: MICROPHONE_PERMISSION,
+        photosPermission: en.permissions.photos,
+        cameraPermission: en.permissions.camera,
+        microphonePermission: en.permissions.microphone,
       },
     ],
-    ['expo-audio', { microphonePermission: MICROPHONE_PERMISSION, enableBackgroundPlayback: false }],
+    ['expo-audio', { microphonePermission: en.permissions.microphone, enableBackgroundPlayback: false }],
     [
       '@siteed/audio-studio',
       {
@@ -63,12 +87,12 @@ const config: ExpoConfig = {
         enableNotifications: false,
         enableBackgroundAudio: false,
         enableDeviceDetection: false,
-        iosConfig: { microphoneUsageDescription: MICROPHONE_PERMISSION },
+        iosConfig: { microphoneUsageDescription: en.permissions.microphone },
       },
     ],
     ['expo-sensors', { motionPermission: false }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
-    ['expo-localization', { supportsRTL: true }],
+    ['expo-localization', { supportsRTL: true, supportedLocales: Object.keys(CATALOGS) }],
   ],
 };
 

@@ -9,6 +9,7 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { FullScreenModal } from '../../ui/full-screen-modal';
 import { IconButton } from '../../ui/icon-button';
+import { IS_LAYOUT_RTL } from '../../ui/layout-direction';
 import { SPACING } from '../../ui/theme';
 import { SpeakButton } from '../translation/speak-button';
 import type { MenuOrderState } from './use-menu-order';
@@ -21,14 +22,14 @@ interface OrderCardProps {
 
 /** Shows the order to a waiter in the menu's own wording. Quantities keep Western digits, whatever the device's locale. */
 export function OrderCard({ reading: { blocks, detected, target }, menu, onClose }: OrderCardProps): ReactNode {
-  const { t, i18n } = useTranslation();
+  const { t } = useTranslation();
   const [isFlipped, setIsFlipped] = useState(false);
   const items = blocks.flatMap((block, blockIndex) => {
     const quantity = menu.order.get(blockIndex);
     const { label, price } = splitMenuRow(block);
     return quantity ? [{ blockIndex, quantity, label, translation: removePrice(block.translation ?? '', price) }] : [];
   });
-  const flexDirection = isRightToLeft(detected) === isRightToLeft(i18n.language) ? 'row' : 'row-reverse';
+  const flexDirection = isRightToLeft(detected) === IS_LAYOUT_RTL ? 'row' : 'row-reverse';
   const clearOrder = (): void => {
     menu.clearOrder();
     onClose();

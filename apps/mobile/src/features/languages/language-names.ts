@@ -1,9 +1,10 @@
 import { AUTO_DETECT, findLanguage } from '@translator-scanner/contracts';
 import { i18n } from '../../i18n';
+import { findDisplayName } from '../../i18n/display-names';
 
 export function getLanguageName(code: string): string {
-  const name = i18n.getResource(i18n.language, 'translation', `languageNames.${code}`) as string | undefined;
-  return name ?? findLanguage(code)?.name ?? i18n.t(code === AUTO_DETECT ? 'languages.detect' : 'languages.unknown');
+  const name = findDisplayName('language', code) ?? findLanguage(code)?.name;
+  return name ?? i18n.t(code === AUTO_DETECT ? 'languages.detect' : 'languages.unknown');
 }
 
 export function formatLanguagePair(source: string, target: string): string {

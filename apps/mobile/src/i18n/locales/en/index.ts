@@ -1,3 +1,4 @@
+import en from '../en.json';
 import backup from './backup.json';
 import barcodes from './barcodes.json';
 import camera from './camera.json';
@@ -9,7 +10,6 @@ import errors from './errors.json';
 import history from './history.json';
 import languages from './languages.json';
 import pageEditor from './page-editor.json';
-import permissions from './permissions.json';
 import priceImport from './price-import.json';
 import prices from './prices.json';
 import server from './server.json';
@@ -19,6 +19,7 @@ import translation from './translation.json';
 import voice from './voice.json';
 
 export const ENGLISH_CATALOG = {
+  ...en,
   backup,
   barcodes,
   camera,
@@ -30,7 +31,6 @@ export const ENGLISH_CATALOG = {
   history,
   languages,
   pageEditor,
-  permissions,
   priceImport,
   prices,
   server,
