@@ -68,6 +68,7 @@ test.each([
   ],
   ['a form', ['Name:         Anna', 'Country:      Peru'], ['Name:', 'Anna', 'Country:', 'Peru']],
   ['a stacked sign', ['NO', 'PARKING'], ['NO PARKING']],
+  ['a directory', ['BAKERY', 'BARBER', 'DENTIST', 'TAILOR'], ['BAKERY', 'BARBER', 'DENTIST', 'TAILOR']],
   ['a bilingual sign', ['ВЫХОД', 'EXIT'], ['ВЫХОД', 'EXIT']],
   [
     'an indented paragraph',

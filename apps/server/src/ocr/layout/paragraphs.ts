@@ -1,7 +1,7 @@
 import { getBounds, getBoxHeight, getBoxWidth } from '@translator-scanner/contracts';
 import { getCenter } from '../geometry.ts';
 import { computeColorDistance } from '../image/text-colors.ts';
-import { computeWeightedMedian, maxBy } from '../statistics.ts';
+import { computeWeightedMedian } from '../statistics.ts';
 import { isRightToLeftText } from '../text-direction.ts';
 import { getLocalAngle, type Row } from './rows.ts';
 
@@ -11,6 +11,7 @@ const MAX_PITCH = 2.1;
 const MIN_INDENT = 0.7;
 /** A narrower column holds a sign or a list, whose line breaks are deliberate. */
 const MIN_PROSE_WIDTH = 11;
+const MAX_SIGN_ROW_COUNT = 3;
 const MAX_PITCH_RATIO = 1.25;
 const MAX_HEIGHT_RATIO = 1.5;
 const MAX_COLOR_DISTANCE = 170;
@@ -106,7 +107,7 @@ function continuesParagraph({ upper, lower, pitch, indent }: RowPair, stackPairs
   );
   const isWrapped = getBoxWidth(upper.box) + estimateFirstWordWidth(lower) > 0.88 * columnWidth;
   if (columnWidth >= MIN_PROSE_WIDTH * height) return isWrapped && !(endsSentence && indent > MIN_INDENT * height);
-  return isWrapped && !endsSentence && !/^\p{Lu}\p{Ll}/u.test(lower.text);
+  return stackPairs.length < MAX_SIGN_ROW_COUNT && isWrapped && !endsSentence && !/^\p{Lu}\p{Ll}/u.test(lower.text);
 }
 
 /** Joins rows that continue each other. A row with a price ends its paragraph. */

@@ -43,7 +43,11 @@ export class LineReader {
     const recognizeLine = recognizer?.recognizeLine ?? this.recognizers.primary;
     const linesByBox = this.#results.get(recognizeLine) ?? new Map<string, RecognizedLine>();
     this.#results.set(recognizeLine, linesByBox);
-    const line = linesByBox.get(box.join()) ?? (await recognizeWithShearRetry(recognizeLine, this.image, box));
+    const line =
+      linesByBox.get(box.join()) ??
+      (recognizer
+        ? { box, words: await recognizeLine(this.image, box) }
+        : await recognizeWithShearRetry(recognizeLine, this.image, box));
     linesByBox.set(box.join(), line);
     return line;
   }

@@ -8,13 +8,14 @@ import { findUncoveredSpans, getWidthShare, scoreLine, selectTrustedWords } from
 import { resemblesScript } from './lookalike-scripts.ts';
 import { findLanguageRecognizer, type ScriptRecognizer } from './recognizer-set.ts';
 import { refinePlan } from './refine-plan.ts';
-import { orientBox, runVote, scorePlan, type ReadingPlan } from './script-vote.ts';
+import { orientBox, runVote, type ReadingPlan } from './script-vote.ts';
 
 const LEGIBLE_SCORE = 0.8;
 /** In pixels. Smaller text is illegible in any script, so it says nothing about the script. */
 const MIN_SAMPLE_HEIGHT = 16;
 /** In line heights. */
 const MIN_SAMPLE_LENGTH = 1.4;
+const MIN_ORIENTATION_SAMPLE_LENGTH = 4.5;
 const SUFFICIENT_PROBE_LENGTH = 12;
 /** Shares of the total width of the probed lines. */
 const MINOR_SHARE = 0.08;
@@ -66,11 +67,14 @@ async function selectAmongScripts(
   const isWide = illegibleWidth >= MIN_ILLEGIBLE_WIDTH * Math.max(reader.image.width, reader.image.height);
   if (illegibleShare < (isWide ? MINOR_SHARE : DOMINANT_SHARE)) return DEFAULT_PLAN;
 
-  const scriptPlans = uprightPlans.filter(({ recognizer }) => recognizer.script !== 'Latn');
-  const plans =
-    isOrientationKnown || illegibleShare < DOMINANT_SHARE
-      ? scriptPlans
-      : [{ isUpsideDown: true }, ...uprightPlans, ...uprightPlans.map((plan) => ({ ...plan, isUpsideDown: true }))];
+  const isDominant = illegibleShare >= DOMINANT_SHARE;
+  const plans: ReadingPlan[] = uprightPlans.filter(({ recognizer }) => isDominant || recognizer.script !== 'Latn');
+  if (isDominant && !isOrientationKnown) {
+    plans.unshift({ isUpsideDown: true });
+    if (illegibleBoxes.some((box) => getAspectRatio(box) >= MIN_ORIENTATION_SAMPLE_LENGTH)) {
+      plans.push(...uprightPlans.map((plan) => ({ ...plan, isUpsideDown: true })));
+    }
+  }
   const plan = (await runVote(reader, plans, illegibleBoxes)) ?? DEFAULT_PLAN;
   if (plan.recognizer || !plan.isUpsideDown) return plan;
   // The primary recognizer has settled the orientation, but the text may still be a lookalike or bilingual.
