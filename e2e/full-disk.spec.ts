@@ -10,7 +10,7 @@ import {
 } from './support/backup-actions.ts';
 import { getTextField } from './support/barcode-actions.ts';
 import { getShutter, openCamera, waitForTranslation } from './support/camera-actions.ts';
-import { recordTurn } from './support/voice-actions.ts';
+import { getTalkButton, recordTurn } from './support/voice-actions.ts';
 
 const FAULT_SCRIPTS = {
   file: `
@@ -59,7 +59,7 @@ test.describe('a full disk is reported and changes nothing', () => {
 
   test('voice turn', async ({ page }) => {
     await page.goto('/voice');
-    await expect(getButton(page, 'Speak English')).toBeEnabled();
+    await expect(getTalkButton(page, 'English')).toBeEnabled();
     await expectReportedFailure(page, 'file', () => recordTurn(page));
   });
 

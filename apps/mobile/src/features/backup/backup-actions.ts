@@ -1,4 +1,3 @@
-import { getDocumentAsync } from 'expo-document-picker';
 import { createBackup, type CreatedBackup } from '../../database/backup/create-backup';
 import { restoreBackup, type RestoreOptions } from '../../database/backup/restore-backup';
 import { deleteTemporaryBackupFiles, type BackupStorage } from '../../database/backup/staging';
@@ -31,12 +30,6 @@ export async function shareBackup(
   }
   deletionTimer = setTimeout(() => void deleteTemporaryBackupFiles(storage), ARCHIVE_RETENTION_MS);
   return backup;
-}
-
-/** Returns undefined on cancellation. Every file type can be picked, because providers disagree on the type of a ZIP file. */
-export async function pickArchiveUri(): Promise<string | undefined> {
-  // Android would make the copy on its main thread, and iOS returns a copy in any case.
-  return (await getDocumentAsync({ copyToCacheDirectory: false, base64: false })).assets?.[0]?.uri;
 }
 
 export async function restorePickedArchive(

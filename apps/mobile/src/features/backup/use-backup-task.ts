@@ -4,7 +4,8 @@ import type { BackupSummary } from '../../database/backup/restore-backup';
 import { useStorage } from '../../database/storage-queries';
 import type { TaskOptions } from '../../domain/time-slicer';
 import { useDependencies } from '../../platform/app-dependencies';
-import { pickArchiveUri, restorePickedArchive, shareBackup } from './backup-actions';
+import { pickDocument } from '../capture/pick-document';
+import { restorePickedArchive, shareBackup } from './backup-actions';
 
 const MIN_PROGRESS_INCREMENT = 0.01;
 
@@ -83,7 +84,7 @@ export function useBackupTask(): BackupTask {
       }),
     startRestore: () =>
       void runTask('restoreFailed', async (options) => {
-        const uri = await pickArchiveUri();
+        const uri = (await pickDocument())?.uri;
         if (!uri) return undefined;
         startStep('checking');
         const isRestored = await restorePickedArchive(storage, uri, {
