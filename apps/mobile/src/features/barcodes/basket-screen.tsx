@@ -13,7 +13,7 @@ import { StateView } from '../../ui/state-view';
 import { BasketLineRow, BasketTotalRow } from './basket-rows';
 import { useBasketLines } from './use-basket-lines';
 
-function BasketScreen(): ReactNode {
+export function BasketScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useBasketLines();
   const clearMutation = useStorageMutation(['basketLines'], clearBasket);

@@ -7,7 +7,7 @@ import { RecordFallbackScreen } from '../../ui/record-fallback-screen';
 import { Screen } from '../../ui/screen';
 import { ScanResultView } from './scan-result-view';
 
-function ScanDetailScreen(): ReactNode {
+export function ScanDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useStorageQuery(['scanEvents', 'priceItems'], ['scanEvent', id], (storage) =>

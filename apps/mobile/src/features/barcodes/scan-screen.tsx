@@ -23,7 +23,7 @@ import { useScanHandler, type ScanResult } from './use-scan-handler';
 /** On a lower window, the basket replaces the shortcuts, so that the scanning frame stays usable. */
 const MIN_FULL_PANEL_WINDOW_HEIGHT = 700;
 
-function ScanScreen(): ReactNode {
+export function ScanScreen(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const [mode, setMode] = useSetting(SCAN_MODE_SETTING);

@@ -15,7 +15,7 @@ import { PriceText } from '../prices/price-text';
 import { usePriceSearch } from '../prices/use-price-search';
 import { LabelOptionsSheet } from './label-options-sheet';
 
-function LabelsScreen(): ReactNode {
+export function LabelsScreen(): ReactNode {
   const { t } = useTranslation();
   const { searchText, setSearchText, items } = usePriceSearch();
   const [selection, setSelection] = useState<ReadonlyMap<string, PriceItem>>(new Map());

@@ -10,7 +10,7 @@ import { getImportErrorMessage, IMPORT_LIMITS } from './import-error-message';
 import { ImportFileReader } from './import-file-reader';
 import { pickImportFile, type ImportFile } from './pick-import-file';
 
-function PriceImportScreen(): ReactNode {
+export function PriceImportScreen(): ReactNode {
   const { t } = useTranslation();
   const { fileStore } = useDependencies();
   const [file, setFile] = useState<ImportFile>();

@@ -7,11 +7,11 @@ import { RecordFallbackScreen } from '../../ui/record-fallback-screen';
 import { useNewItemDraft } from './new-item-draft';
 import { PriceItemForm } from './price-item-form';
 
-function NewPriceItemScreen(): ReactNode {
+export function NewPriceItemScreen(): ReactNode {
   return <PriceItemForm initialCode={useNewItemDraft().productCode} />;
 }
 
-function EditPriceItemScreen(): ReactNode {
+export function EditPriceItemScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   // The form reads its values once, so each visit has its own query key and never starts from a cached row.

@@ -39,7 +39,7 @@ function renderItemRow(item: PriceItem): ReactElement {
   return <PriceItemRow item={item} />;
 }
 
-function PriceListScreen(): ReactNode {
+export function PriceListScreen(): ReactNode {
   const { t } = useTranslation();
   const { searchText, setSearchText, items } = usePriceSearch();
   const { data: itemCount = 0 } = useStorageQuery(['priceItems'], ['priceItemCount'], countPriceItems);

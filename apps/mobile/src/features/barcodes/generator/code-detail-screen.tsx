@@ -23,7 +23,7 @@ import { useShareBarcode } from './use-share-barcode';
 
 const IMAGE_HEIGHT = 300;
 
-function CodeDetailScreen(): ReactNode {
+export function CodeDetailScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useStorageQuery(['generatedCodes'], ['generatedCode', id], (storage) => findGeneratedCode(storage, id));

@@ -36,7 +36,7 @@ function addDefaultLabel(barcode: Barcode): Barcode & { label: string } {
   return { ...barcode, label: truncateText(normalizeItemName(barcode.content), MAX_NAME_LENGTH) };
 }
 
-function GenerateScreen(): ReactNode {
+export function GenerateScreen(): ReactNode {
   const { t } = useTranslation();
   const [format, setFormat] = useState<GeneratedFormat>('code128');
   const [text, setText] = useState('');

@@ -35,7 +35,7 @@ function CodeCard({ code }: { code: GeneratedCode }): ReactNode {
   );
 }
 
-function MyCodesScreen(): ReactNode {
+export function MyCodesScreen(): ReactNode {
   const { t } = useTranslation();
   const codes = usePagedStorageQuery(['generatedCodes'], ['generatedCodes'], listGeneratedCodes);
   const generateAction = {
