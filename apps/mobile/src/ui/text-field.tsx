@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { AppText } from './app-text';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING, TYPOGRAPHY, useColors } from './theme';
 
@@ -18,6 +18,8 @@ export function PlainTextInput({ style, ...props }: TextInputProps & { 'aria-lab
         !followsTextDirection && styles.startAligned,
         { color: colors.text },
         style,
+        // An Android input resolves `start` and `end` against the direction of its text, not of the layout.
+        followsTextDirection && Platform.OS === 'android' && styles.startAligned,
       ]}
     />
   );
