@@ -7,7 +7,7 @@ import { browserMotionSensor } from './browser-motion-sensor';
 import { createBrowserPdfPrinter } from './browser-pdf-printer';
 import { browserShareService } from './browser-share-service';
 import { createBrowserSqlDatabase } from './browser-sql-database';
-import { registerLocaleRoot } from './locale-root';
+import { LOCALE_ATTRIBUTES, LocaleRoot } from './locale-root';
 import type { AppDependencies } from '@translator-scanner/mobile/src/platform/app-dependencies';
 
 declare global {
@@ -43,5 +43,5 @@ globalThis.appDependencies = {
 };
 // expo-camera mirrors a webcam's preview, which would show text backwards.
 document.head.insertAdjacentHTML('beforeend', '<style>video { transform: none !important }</style>');
-registerLocaleRoot();
-registerApp(globalThis.appDependencies);
+Object.assign(document.documentElement, LOCALE_ATTRIBUTES);
+registerApp(globalThis.appDependencies, LocaleRoot);

@@ -49,7 +49,7 @@ function TabBar({ state, insets }: BottomTabBarProps): ReactNode {
               color={color}
               numberOfLines={1}
               adjustsFontSizeToFit
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={1.1}
               style={styles.label}
             >
               {t(labelKey)}
@@ -72,7 +72,7 @@ export function TabLayout(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  bar: { flexDirection: 'row', borderTopWidth: StyleSheet.hairlineWidth },
+  bar: { flexDirection: 'row', paddingHorizontal: SPACING.xs, borderTopWidth: StyleSheet.hairlineWidth },
   tab: {
     flexGrow: 1,
     flexShrink: 1,
@@ -81,6 +81,6 @@ const styles = StyleSheet.create({
     paddingTop: SPACING.sm,
     paddingBottom: SPACING.sm - 2,
   },
-  indicator: { width: 56, height: 30, borderRadius: RADIUS.card, alignItems: 'center', justifyContent: 'center' },
+  indicator: { width: 52, height: 30, borderRadius: RADIUS.card, alignItems: 'center', justifyContent: 'center' },
   label: { fontSize: 12, lineHeight: 16, fontWeight: '500' },
 });

@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './app-text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors, type ColorName } from './theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
 const VARIANTS = {
@@ -52,9 +52,9 @@ export function Button({
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        Icon && <Icon size={20} color={colors[foreground]} />
+        Icon && <Icon size={20} color={colors[foreground]} style={styles.icon} />
       )}
-      <AppText isBold isCentered color={foreground} style={styles.label}>
+      <AppText isBold isCentered color={foreground} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.label}>
         {label}
       </AppText>
     </Touchable>
@@ -81,6 +81,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.field,
   },
   filled: { minHeight: 52, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+  icon: { flexShrink: 0 },
   label: { flexShrink: 1 },
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   cell: { flexGrow: 1, maxWidth: '100%' },

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface ChipGroupProps<T> {
@@ -40,7 +40,12 @@ export function ChipGroup<T extends string | number>({
             style={styles.touchTarget}
           >
             <View style={[styles.chip, { backgroundColor: colors[isSelected ? 'accent' : 'surfaceMuted'] }]}>
-              <AppText variant="secondary" isBold color={isSelected ? 'onAccent' : 'text'}>
+              <AppText
+                variant="secondary"
+                isBold
+                color={isSelected ? 'onAccent' : 'text'}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              >
                 {option.label}
               </AppText>
             </View>

@@ -13,6 +13,7 @@ interface ChoiceRowProps {
   role: keyof typeof ICONS;
   title: string;
   subtitle?: string;
+  value?: string;
   trailing?: ReactNode;
   isChecked: boolean;
   onPress: () => void;

@@ -5,7 +5,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
-import { SPACING, useColors } from './theme';
+import { MAX_CONTROL_FONT_SCALE, SPACING, useColors } from './theme';
 import { ToastHost } from './toast';
 
 interface FullScreenModalProps {
@@ -27,7 +27,14 @@ export function FullScreenModal({ title, onClose, headerActions, children }: Ful
       >
         <View style={styles.header}>
           <IconButton icon={X} label={t('common.close')} color="text" onPress={onClose} />
-          <AppText role="heading" isBold color="textSecondary" numberOfLines={1} style={styles.fill}>
+          <AppText
+            role="heading"
+            isBold
+            color="textSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.fill}
+          >
             {title}
           </AppText>
           {headerActions}

@@ -7,9 +7,14 @@ import { getMirrorStyle } from './layout-direction';
 import { SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 
+/** Above this scale, ordinary words are wider than the text column on a 320-point screen. */
+const MAX_FONT_SCALE_BESIDE_ICON = 1.6;
+
 interface ListRowProps {
   title?: string;
   subtitle?: string;
+  /** A short value, such as a price. It moves below the text when it does not fit beside it. */
+  value?: string;
   /** Rendered below `title` and `subtitle`. */
   children?: ReactNode;
   icon?: LucideIcon;
@@ -28,6 +33,7 @@ interface ListRowProps {
 export function ListRow({
   title,
   subtitle,
+  value,
   children,
   icon: Icon,
   leading,
@@ -39,6 +45,7 @@ export function ListRow({
   isDisabled,
 }: ListRowProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = Icon ? MAX_FONT_SCALE_BESIDE_ICON : undefined;
   const contentStyle = [styles.content, accessory ? styles.contentBeforeAccessory : undefined];
   const content = (
     <>
@@ -48,16 +55,28 @@ export function ListRow({
           <Icon size={20} color={colors[isDestructive ? 'danger' : 'accent']} />
         </View>
       )}
-      <View style={styles.text}>
-        {title ? (
-          <AppText color={isDestructive ? 'danger' : isDisabled ? 'textSecondary' : 'text'}>{title}</AppText>
-        ) : null}
-        {subtitle ? (
-          <AppText variant="secondary" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          {title ? (
+            <AppText
+              color={isDestructive ? 'danger' : isDisabled ? 'textSecondary' : 'text'}
+              maxFontSizeMultiplier={maxFontScale}
+            >
+              {title}
+            </AppText>
+          ) : null}
+          {subtitle ? (
+            <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={maxFontScale}>
+              {subtitle}
+            </AppText>
+          ) : null}
+          {children}
+        </View>
+        {value ? (
+          <AppText isBold style={styles.value}>
+            {value}
           </AppText>
         ) : null}
-        {children}
       </View>
       {trailing}
       {hasChevron && (
@@ -94,6 +113,8 @@ const styles = StyleSheet.create({
   },
   contentBeforeAccessory: { paddingEnd: 0 },
   icon: { width: 36, height: 36, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
-  text: { flex: 1, gap: 2 },
+  body: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.md },
+  text: { flexGrow: 1, flexBasis: '62%', gap: 2 },
+  value: { maxWidth: '100%', fontVariant: ['tabular-nums'] },
   accessory: { flexDirection: 'row', alignItems: 'center', paddingEnd: SPACING.xs },
 });

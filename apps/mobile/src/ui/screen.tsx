@@ -74,7 +74,12 @@ export function Screen({
         </View>
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {isScrollable ? (
-          <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+          <ScrollView
+            ref={scrollViewRef}
+            tabIndex={0}
+            keyboardShouldPersistTaps="handled"
+            contentContainerStyle={styles.content}
+          >
             {children}
           </ScrollView>
         ) : (
@@ -89,7 +94,7 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
   tabHeader: { minHeight: 68, paddingStart: SPACING.lg, paddingTop: SPACING.sm },
   toolbar: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm, gap: SPACING.sm },
   content: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.md },

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { PlainTextInput } from './text-field';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 
 const MAX_QUERY_LENGTH = 200;
 
@@ -30,6 +30,7 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

@@ -46,7 +46,7 @@ export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetP
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
       <View style={styles.backdrop} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + SPACING.xl }]}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: insets.top + SPACING.md }]}>
         <Animated.View
           style={[
             styles.sheet,
@@ -73,7 +73,7 @@ export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetP
           {isFullHeight ? (
             children
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
               {children}
             </ScrollView>
           )}
@@ -105,5 +105,5 @@ const styles = StyleSheet.create({
     paddingBottom: SPACING.xs,
   },
   content: { padding: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.md },
-  footer: { padding: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.sm },
+  footer: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.sm },
 });

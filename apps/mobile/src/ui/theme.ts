@@ -52,6 +52,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { field: 12, card: 16, sheet: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 720;
+/** Limits the system text size in headers and controls, which would otherwise leave no room for the content. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;
 export const ANIMATION_DURATION_MS = 200;

@@ -1,5 +1,5 @@
 import { isRightToLeft } from '@translator-scanner/contracts';
-import FlipVertical2 from 'lucide-react-native/icons/flip-vertical-2';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -40,7 +40,7 @@ export function OrderCard({ reading: { blocks, detected, target }, menu, onClose
       onClose={onClose}
       headerActions={
         <>
-          <IconButton icon={FlipVertical2} label={t('translation.flip')} onPress={() => setIsFlipped(!isFlipped)} />
+          <IconButton icon={RotateCw} label={t('translation.flip')} onPress={() => setIsFlipped(!isFlipped)} />
           <SpeakButton
             text={items.map(({ quantity, label }) => `${quantity} ${label}`).join(',\n')}
             language={detected}

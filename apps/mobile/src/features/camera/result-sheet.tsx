@@ -5,7 +5,7 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { collectWarnings, joinTranslations, type FrameReading } from '../../domain/frame-reading';
 import { countOrderItems } from '../../domain/menu-order';
 import { formatNumber } from '../../i18n/formatting';
-import { Button } from '../../ui/button';
+import { Button, ButtonRow } from '../../ui/button';
 import { Divider } from '../../ui/card';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from '../../ui/theme';
 import { ResultActions } from '../translation/result-actions';
@@ -82,18 +82,22 @@ export function ResultSheet({
       />
       <View style={[styles.footer, { borderColor: colors.border }]}>
         {menu.order.size > 0 ? (
-          <Button
-            icon={Utensils}
-            label={t('camera.order.show', { quantity: formatNumber(countOrderItems(menu.order)) })}
-            onPress={() => setIsOrderOpen(true)}
-            style={styles.orderButton}
-          />
+          <ButtonRow>
+            <Button
+              icon={Utensils}
+              label={t('camera.order.show', { quantity: formatNumber(countOrderItems(menu.order)) })}
+              onPress={() => setIsOrderOpen(true)}
+            />
+            {saveButton}
+          </ButtonRow>
         ) : (
-          <View style={styles.actions}>
-            <ResultActions text={joinTranslations(reading)} language={target} />
+          <View style={styles.actionRow}>
+            <View style={styles.actions}>
+              <ResultActions text={joinTranslations(reading)} language={target} />
+            </View>
+            {saveButton}
           </View>
         )}
-        {saveButton}
       </View>
       {isOrderOpen && <OrderCard reading={reading} menu={menu} onClose={() => setIsOrderOpen(false)} />}
     </View>
@@ -111,17 +115,14 @@ const styles = StyleSheet.create({
   },
   warnings: { paddingHorizontal: SPACING.lg, gap: SPACING.xs },
   list: { flexGrow: 0 },
-  footer: {
+  footer: { paddingVertical: SPACING.sm, paddingHorizontal: SPACING.md, borderTopWidth: StyleSheet.hairlineWidth },
+  actionRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
-    paddingVertical: SPACING.sm,
-    paddingStart: SPACING.xs,
-    paddingEnd: SPACING.md,
-    borderTopWidth: StyleSheet.hairlineWidth,
+    marginStart: -SPACING.sm,
   },
-  orderButton: { flexGrow: 1, flexShrink: 1, marginHorizontal: SPACING.sm },
   // Offsets the negative margins that fit `ResultActions` into a card.
   actions: { padding: SPACING.md, paddingTop: 0 },
 });

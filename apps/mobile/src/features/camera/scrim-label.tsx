@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/app-text';
-import { FIXED_COLORS, RADIUS, SPACING } from '../../ui/theme';
+import { FIXED_COLORS, MAX_CONTROL_FONT_SCALE, RADIUS, SPACING } from '../../ui/theme';
 
 export function ScrimLabel({ text, isBusy }: { text: string; isBusy?: boolean }): ReactNode {
   return (
     <View role="status" aria-live="polite" style={styles.label}>
       {isBusy && <ActivityIndicator aria-hidden color={FIXED_COLORS.white} />}
-      <AppText variant="secondary" isCentered style={styles.text}>
+      <AppText variant="secondary" isCentered maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.text}>
         {text}
       </AppText>
     </View>

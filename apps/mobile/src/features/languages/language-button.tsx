@@ -35,10 +35,17 @@ export function LanguageButton({ isOnScrim, isDisabled, style, ...choice }: Lang
           style,
         ]}
       >
-        <AppText isBold isCentered numberOfLines={2} maxFontSizeMultiplier={1.4} style={[styles.label, { color }]}>
+        <AppText
+          isBold
+          isCentered
+          adjustsFontSizeToFit
+          numberOfLines={/[ （]/.test(language) ? 2 : 1}
+          maxFontSizeMultiplier={1.4}
+          style={[styles.label, { color }]}
+        >
           {language}
         </AppText>
-        <ChevronDown size={16} color={color} />
+        <ChevronDown size={16} color={color} style={styles.chevron} />
       </Touchable>
       {isPickerOpen && <LanguagePicker {...choice} onClose={() => setIsPickerOpen(false)} />}
     </>
@@ -56,5 +63,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.sm,
     borderRadius: RADIUS.field,
   },
+  chevron: { flexShrink: 0 },
   label: { flexShrink: 1 },
 });

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { formatTimestamp } from '../../i18n/formatting';
 import { AppText } from '../../ui/app-text';
-import { SPACING, useColors } from '../../ui/theme';
+import { MAX_CONTROL_FONT_SCALE, SPACING, useColors } from '../../ui/theme';
 
 const MAX_PREVIEW_LENGTH = 200;
+const NO_BREAK_SPACE = '\u00A0';
 
 interface TranslationPreviewProps {
   caption: string;
@@ -21,6 +22,7 @@ function formatPreview(text: string): string {
 export function TranslationPreview({ caption, record }: TranslationPreviewProps): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const timestamp = formatTimestamp(record.createdAt).replaceAll(' ', NO_BREAK_SPACE);
   return (
     <>
       <AppText numberOfLines={1}>{formatPreview(record.sourceText)}</AppText>
@@ -35,8 +37,13 @@ export function TranslationPreview({ caption, record }: TranslationPreviewProps)
             <Star size={13} color={colors.accent} fill={colors.accent} />
           </View>
         )}
-        <AppText variant="caption" color="textSecondary" style={styles.caption}>
-          {caption} · {formatTimestamp(record.createdAt)}
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          style={styles.caption}
+        >
+          {caption} · {timestamp}
         </AppText>
       </View>
     </>
