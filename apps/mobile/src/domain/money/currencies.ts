@@ -1,6 +1,6 @@
 import { data as ISO_4217_RECORDS } from 'currency-codes';
 
-interface Currency {
+export interface Currency {
   code: string;
   name: string;
   exponent: number;
