@@ -4,6 +4,9 @@ import { layoutBlock, type BlockOverlay } from '../overlay/layout-block';
 import { getTranslatedText, type PageContent, type PageWithParagraphs } from '../pages/page-content';
 import { getFitScale } from '../pages/page-geometry';
 
+/** In radians. On a flattened page a smaller slope is measurement noise, and would make baselines jagged. */
+const MAX_LEVELED_ANGLE = 0.015;
+
 // Overlays are laid out in image pixels and then scaled, because web views enforce a minimum font size.
 // `contain` keeps that larger layout from being split across sheets.
 export const PAGE_CSS = `
@@ -44,7 +47,8 @@ function buildOverlays(overlays: BlockOverlay[]): string {
   );
   const texts = overlays.map(({ textBox, text, padding, fontSize, lineHeight, textAlign, direction, textColor }) => {
     const font = `font-size:${fontSize}px;line-height:${lineHeight}px;color:${textColor}`;
-    return buildBox(textBox, `${font};padding:0 ${padding}px;text-align:${textAlign};direction:${direction}`, text);
+    const box = Math.abs(textBox.angle) < MAX_LEVELED_ANGLE ? { ...textBox, angle: 0 } : textBox;
+    return buildBox(box, `${font};padding:0 ${padding}px;text-align:${textAlign};direction:${direction}`, text);
   });
   return [...backgrounds, ...texts].join('');
 }

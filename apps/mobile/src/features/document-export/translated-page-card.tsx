@@ -17,7 +17,7 @@ export const TranslatedPageCard = memo(function TranslatedPageCard({
   const { t } = useTranslation();
   if (text === '') return null;
   return (
-    <Card color="accentSurface">
+    <Card color="accentSurface" tabIndex={0}>
       <AppText role="heading" aria-level={2} variant="secondary" color="accent" isBold>
         {t('documents.pageNumber', { number: pageNumber })}
       </AppText>

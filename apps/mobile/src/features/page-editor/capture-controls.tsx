@@ -42,7 +42,7 @@ export function CaptureControls({ title, lastPage, isBusy, ...props }: CaptureCo
       <View style={styles.spacer} />
       {lastPage ? (
         <Touchable
-          aria-label={t('pageEditor.reviewPages')}
+          accessibilityHint={t('pageEditor.reviewPages')}
           disabled={isBusy}
           onPress={() => props.onReview(lastPage)}
           style={styles.review}
