@@ -57,18 +57,17 @@ export async function renderPage(
     shadowMap: scope.createImage(computeShadowMap(readPixels(thumbnailImage))),
     levels: scope.addResource(Skia.ColorFilter.MakeMatrix(LEVELS_MATRICES[adjustments.colorFilter])),
   };
-  const renderJpeg = (source: SkImage, size: Size, sourceCorners?: CornerPoints): Uint8Array => {
+  const renderJpeg = async (source: SkImage, size: Size, sourceCorners?: CornerPoints): Promise<Uint8Array> => {
     const warpShader = scope.createWarpShader(source, size, sourceCorners);
     const shader = filter
       ? scope.addResource(
           Skia.Shader.MakeBlend(BlendMode.ColorDodge, warpShader, scope.createWarpShader(filter.shadowMap, size)),
         )
       : warpShader;
-    return scope
-      .renderShader(shader, size, filter ? filter.levels : null)
-      .encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+    const image = await scope.renderShaderInStrips(shader, size, filter ? filter.levels : null);
+    return image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
   };
-  const thumbnail = renderJpeg(thumbnailImage, thumbnailSize);
+  const thumbnail = await renderJpeg(thumbnailImage, thumbnailSize);
   await showThumbnail(thumbnail);
-  return { ...adjustments, ...pageSize, thumbnail, image: renderJpeg(photo, pageSize, corners) };
+  return { ...adjustments, ...pageSize, thumbnail, image: await renderJpeg(photo, pageSize, corners) };
 }

@@ -7,13 +7,16 @@ import {
   TileMode,
   type SkColorFilter,
   type SkImage,
+  type SkPaint,
   type SkShader,
 } from '@shopify/react-native-skia';
 import type { CornerPoints } from '@translator-scanner/contracts';
 import type { Size } from '../../domain/overlay/geometry';
 import { computeFlatteningMatrix, getImageCorners, scaleToLongEdge } from '../../domain/pages/page-geometry';
 import type { RgbaImage } from '../../domain/pages/rgba-image';
+import { TimeSlicer } from '../../domain/time-slicer';
 
+const STRIP_HEIGHT = 32;
 const PIXEL_FORMAT = { alphaType: AlphaType.Premul, colorType: ColorType.RGBA_8888 };
 
 export function getImageSize(image: SkImage): Size {
@@ -61,12 +64,33 @@ export class SkiaScope {
     );
   }
 
-  renderShader(shader: SkShader, { width, height }: Size, colorFilter: SkColorFilter | null = null): SkImage {
-    const surface = this.addResource(Skia.Surface.Make(width, height));
+  #createPaint(shader: SkShader): SkPaint {
     const paint = this.addResource(Skia.Paint());
     paint.setShader(shader);
+    paint.setAntiAlias(false);
+    return paint;
+  }
+
+  renderShader(shader: SkShader, { width, height }: Size): SkImage {
+    const surface = this.addResource(Skia.Surface.Make(width, height));
+    surface.getCanvas().drawPaint(this.#createPaint(shader));
+    return this.addResource(surface.makeImageSnapshot());
+  }
+
+  /** Yields to the event loop between strips, so that the screen updates during a large render. */
+  async renderShaderInStrips(
+    shader: SkShader,
+    { width, height }: Size,
+    colorFilter: SkColorFilter | null,
+  ): Promise<SkImage> {
+    const surface = this.addResource(Skia.Surface.Make(width, height));
+    const paint = this.#createPaint(shader);
     paint.setColorFilter(colorFilter);
-    surface.getCanvas().drawPaint(paint);
+    const slicer = new TimeSlicer();
+    for (let top = 0; top < height; top += STRIP_HEIGHT) {
+      surface.getCanvas().drawRect(Skia.XYWHRect(0, top, width, STRIP_HEIGHT), paint);
+      if (slicer.isSliceExpired()) await slicer.startNextSlice(top / height);
+    }
     return this.addResource(surface.makeImageSnapshot());
   }
 

@@ -19,8 +19,8 @@ import { SkiaScope } from './skia-images';
 
 /** A page that fills three quarters of the photo keeps its full resolution. */
 const PHOTO_OPTIONS = { maxLongEdge: 3200, quality: 0.85 };
-/** Lets the preview reach the screen before the full-size render blocks the JavaScript thread. */
-const PAINT_DELAY_MS = 60;
+/** Lets the preview reach the screen before the full-size render competes for the JavaScript thread. */
+const PAINT_DELAY_MS = 100;
 const COLOR_FILTER_SETTING: Setting<ColorFilter> = {
   key: 'pageColorFilter',
   schema: z.enum(COLOR_FILTERS),

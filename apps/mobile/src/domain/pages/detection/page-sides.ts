@@ -1,4 +1,5 @@
 import type { RgbaImage } from '../rgba-image';
+import type { EdgePixel } from './edge-map';
 import { getPosition, type Line } from './lines';
 
 /** In pixels: how far from a line the colors of its two sides are sampled. */
