@@ -72,3 +72,15 @@ test('times out after 20 s, and reports an abort as cancelled', async () => {
   await vi.advanceTimersByTimeAsync(1);
   expect(errorKinds).toEqual(['cancelled', 'timeout']);
 });
+
+test('accepts a reply that is delivered after the app was suspended past the timeout', async () => {
+  vi.useFakeTimers();
+  const reply = Promise.withResolvers();
+  vi.stubGlobal('fetch', (url, request) => Promise.race([reply.promise, waitForAbort(url, request)]));
+  const result = translateGreeting().catch((error) => error);
+  await vi.advanceTimersByTimeAsync(19_999);
+  vi.setSystemTime(Date.now() + 60_000);
+  await vi.advanceTimersByTimeAsync(1);
+  reply.resolve(Response.json({ detected: 'en', translation: 'Bonjour' }));
+  expect(await result).toEqual({ detected: 'en', translation: 'Bonjour' });
+});

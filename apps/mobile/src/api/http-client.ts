@@ -16,6 +16,9 @@ interface RequestOptions<T> {
 /** Rejects with a `ServiceError`. */
 export type HttpClient = <T>(path: string, options: RequestOptions<T>) => Promise<T>;
 
+/** A timer that fires later than this was suspended with the app. */
+const MAX_TIMER_DELAY_MS = 2000;
+
 const ERROR_KINDS_BY_CODE: Partial<Record<ApiErrorCode, ServiceErrorKind>> = {
   model_loading: 'modelLoading',
   engine_unavailable: 'engineUnavailable',
@@ -56,12 +59,22 @@ function buildRequest(accessToken: string, body?: object): RequestInit {
   return { method: 'POST', headers: { ...headers, 'content-type': 'application/json' }, body: JSON.stringify(body) };
 }
 
+/** Returns the function that cancels the timer. A timer that expired while the app was suspended starts again. */
+function startRequestTimer(onTimeout: () => void): () => void {
+  const deadline = Date.now() + REQUEST_TIMEOUT_MS;
+  let timer = setTimeout(() => {
+    if (Date.now() - deadline > MAX_TIMER_DELAY_MS) timer = setTimeout(onTimeout, REQUEST_TIMEOUT_MS);
+    else onTimeout();
+  }, REQUEST_TIMEOUT_MS);
+  return () => clearTimeout(timer);
+}
+
 async function fetchWithTimeout(url: string, request: RequestInit, signal?: AbortSignal): Promise<[Response, string]> {
   if (signal?.aborted) throw new ServiceError('cancelled');
   if (!onlineManager.isOnline()) throw new ServiceError('offline');
   const abortController = new AbortController();
   const abortRequest = (): void => abortController.abort();
-  const timer = setTimeout(abortRequest, REQUEST_TIMEOUT_MS);
+  const cancelTimer = startRequestTimer(abortRequest);
   signal?.addEventListener('abort', abortRequest);
   try {
     const response = await fetch(url, { ...request, signal: abortController.signal });
@@ -70,7 +83,7 @@ async function fetchWithTimeout(url: string, request: RequestInit, signal?: Abor
     if (abortController.signal.aborted) throw new ServiceError(signal?.aborted ? 'cancelled' : 'timeout', { cause });
     throw new ServiceError(onlineManager.isOnline() ? 'unreachable' : 'offline', { cause });
   } finally {
-    clearTimeout(timer);
+    cancelTimer();
     signal?.removeEventListener('abort', abortRequest);
   }
 }
