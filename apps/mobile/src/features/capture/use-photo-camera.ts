@@ -1,5 +1,5 @@
 import type { CameraView } from 'expo-camera';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useMemo, useRef, useState } from 'react';
 
 export interface PhotoCamera {
   /** Spread these on a `CameraPreview`. */
@@ -12,11 +12,15 @@ export interface PhotoCamera {
 export function usePhotoCamera(): PhotoCamera {
   const [camera, setCamera] = useState<CameraView | null>(null);
   const [hasStarted, setHasStarted] = useState(false);
+  const rejectPhotoRef = useRef<(error: Error) => void>(undefined);
   const previewProps = useMemo<PhotoCamera['previewProps']>(
     () => ({
       cameraRef(instance) {
         setCamera(instance);
-        if (!instance) setHasStarted(false);
+        if (instance) return;
+        setHasStarted(false);
+        // Android never settles a photo whose view unmounts while it is being saved.
+        rejectPhotoRef.current?.(new Error('The camera unmounted during takePhoto'));
       },
       onCameraReady: () => setHasStarted(true),
     }),
@@ -26,13 +30,16 @@ export function usePhotoCamera(): PhotoCamera {
     async ({ isSilent } = {}) => {
       if (!camera) throw new Error('takePhoto requires a mounted camera');
       // `skipProcessing` saves Android a full-size decode and encode, and leaves the orientation in EXIF.
-      const { uri } = await camera.takePictureAsync({
+      const photo = camera.takePictureAsync({
         imageType: 'jpg',
         quality: 0.95,
         skipProcessing: true,
         shutterSound: !isSilent,
       });
-      return uri;
+      return new Promise((resolve, reject) => {
+        rejectPhotoRef.current = reject;
+        photo.then(({ uri }) => resolve(uri)).catch(reject);
+      });
     },
     [camera],
   );
