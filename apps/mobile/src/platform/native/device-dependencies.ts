@@ -8,7 +8,7 @@ import type { SecretStore } from '../secret-store';
 import { nativeFileStore } from './native-file-store';
 import { nativeMotionSensor } from './native-motion-sensor';
 import { nativePdfPrinter } from './native-pdf-printer';
-import { nativeShareService } from './native-share-service';
+import { deleteExportedFiles, nativeShareService } from './native-share-service';
 import { createNativeSqlDatabase } from './native-sql-database';
 
 const secretStore: SecretStore = {
@@ -27,6 +27,7 @@ function getDefaultServerUrl(): string {
 }
 
 export function createDeviceDependencies(): AppDependencies {
+  deleteExportedFiles().catch(() => undefined);
   return {
     ...createHttpServices({ secretStore, defaultServerUrl: getDefaultServerUrl(), isHttpsRequired: !__DEV__ }),
     sqlDatabase: createNativeSqlDatabase(decodeURIComponent(new URL(Paths.document.uri).pathname)),

@@ -9,7 +9,7 @@ function requireFile(file: File): File {
   return file;
 }
 
-function deleteIfPresent(entry: File | Directory): void {
+export function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
@@ -27,23 +27,27 @@ function openReader(file: File): RangeReader {
 }
 
 // On Android, `File.write` ignores the short write that a full disk causes; a handle reports it.
-async function openWriter(path: string): Promise<ChunkWriter> {
-  getFile(path).create({ intermediates: true, overwrite: true });
-  const handle = getFile(path).open(FileMode.WriteOnly);
+async function openWriter(file: File): Promise<ChunkWriter> {
+  file.create({ intermediates: true, overwrite: true });
+  const handle = file.open(FileMode.WriteOnly);
   return {
     writeChunk: async (chunk) => (chunk.length > 0 ? handle.writeBytes(chunk) : undefined),
     close: async () => handle.close(),
   };
 }
 
+export function writeBytes(file: File, content: Uint8Array): Promise<void> {
+  return runAndClose(openWriter(file), (writer) => writer.writeChunk(content));
+}
+
 export const nativeFileStore: FileStore = {
-  writeFile: (path, content) => runAndClose(openWriter(path), (writer) => writer.writeChunk(content)),
+  writeFile: async (path, content) => writeBytes(getFile(path), content),
   openFile: async (path) => requireFile(getFile(path)),
   getFileUri: async (path) => getFile(path).uri,
   deleteFile: async (path) => deleteIfPresent(getFile(path)),
   getFileSize: async (path) => (getFile(path).exists ? getFile(path).size : undefined),
   openReader: async (path) => openReader(getFile(path)),
-  openWriter,
+  openWriter: async (path) => openWriter(getFile(path)),
   async moveFile(sourcePath, destinationPath) {
     getFile(destinationPath).parentDirectory.create({ intermediates: true, idempotent: true });
     await getFile(sourcePath).move(getFile(destinationPath));
