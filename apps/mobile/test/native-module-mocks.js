@@ -1,4 +1,6 @@
 /* global jest */
+require('./hermes-globals');
+
 // Native modules that jest-expo does not mock.
 require('react-native-gesture-handler/jestSetup');
 
@@ -16,6 +18,7 @@ jest.mock('expo-camera', () => {
   };
 });
 jest.mock('@siteed/audio-studio', () => ({ useAudioRecorder: () => ({}) }));
+jest.mock('expo-sensors', () => ({ Accelerometer: {} }));
 jest.mock('@op-engineering/op-sqlite', () => ({
   open() {
     const database = require('../../../dev/testing/test-storage').createNodeSqlDatabase();

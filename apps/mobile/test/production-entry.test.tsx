@@ -2,6 +2,7 @@ import { globSync } from 'node:fs';
 import { join } from 'node:path';
 import { format } from 'node:util';
 import { expect, jest, test } from '@jest/globals';
+import { QueryClient } from '@tanstack/react-query';
 import { act, render, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppRegistry } from 'react-native';
@@ -19,6 +20,7 @@ test('the production entry starts and mounts every route', async () => {
   const listConsoleErrors = () =>
     consoleError.mock.calls.map((call) => format(...call)).filter((message) => !message.includes('act('));
   const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
+  const mountQueryClient = jest.spyOn(QueryClient.prototype, 'mount');
   jest.requireActual('../index');
   const App = registerComponent.mock.calls.find(([name]) => name === 'main')[1]();
 
@@ -38,4 +40,8 @@ test('the production entry starts and mounts every route', async () => {
       showsTranslateTab: screen.queryByLabelText('Text to translate') !== null,
     }).toEqual({ route, hasFailed: false, showsTranslateTab: route === '/' });
   }
+
+  // The garbage collection timers of cached queries would keep the process running.
+  await screen.unmount();
+  mountQueryClient.mock.contexts[0].clear();
 });
