@@ -1,4 +1,4 @@
-// Exports the iOS and Android bundles, then checks their sources and the app's permissions.
+// Checks the app's native modules and permissions, then exports the iOS and Android bundles and checks their sources.
 import assert from 'node:assert/strict';
 import { execSync } from 'node:child_process';
 import { globSync, readFileSync } from 'node:fs';
@@ -10,18 +10,30 @@ interface ManifestElement {
 
 const APP_DIRECTORY = join(import.meta.dirname, '../apps/mobile');
 
-function runExpo(command: string): string {
+function runCommand(command: string): string {
   const env = { ...process.env, EXPO_PUBLIC_API_URL: 'https://translate.example.com' };
-  return execSync(`npx expo ${command}`, { cwd: APP_DIRECTORY, env, encoding: 'utf8', maxBuffer: 64 * 1024 * 1024 });
+  return execSync(`npx --no -- ${command}`, { cwd: APP_DIRECTORY, env, encoding: 'utf8', maxBuffer: 64 * 1024 * 1024 });
+}
+
+/** A build links one version of each native module, whereas npm installs the newest for an undeclared peer dependency. */
+function checkNativeModules(): void {
+  const { duplicates } = JSON.parse(runCommand('expo-modules-autolinking verify --json')) as {
+    duplicates: { name: string }[];
+  };
+  assert.deepEqual(
+    duplicates.map(({ name }) => name),
+    [],
+  );
+  console.log('Each native module is installed in one version');
 }
 
 function checkPermissions(): void {
-  const { android, ios } = JSON.parse(runExpo('config --type introspect --json'))._internal.modResults;
+  const { android, ios } = JSON.parse(runCommand('expo config --type introspect --json'))._internal.modResults;
   const manifest: Record<'application' | 'uses-permission', ManifestElement[]> = android.manifest.manifest;
   const androidPermissions = manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')
     .map(({ $ }) => $['android:name']?.replace('android.permission.', ''));
-  assert.deepEqual(androidPermissions.sort(), [
+  assert.deepEqual([...new Set(androidPermissions)].sort(), [
     'CAMERA',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
@@ -37,15 +49,21 @@ function checkPermissions(): void {
       'NSCameraUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSMicrophoneUsageDescription',
+      'NSPhotoLibraryAddUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ],
   );
   assert.deepEqual(ios.infoPlist.UIBackgroundModes ?? [], []);
+  assert.deepEqual(ios.infoPlist.NSAppTransportSecurity, {
+    NSAllowsArbitraryLoads: false,
+    NSAllowsLocalNetworking: true,
+  });
+  assert.equal(manifest.application[0]?.$['android:usesCleartextTraffic'], undefined);
   console.log('The declared permissions match the expected lists');
 }
 
 function checkBundles(): void {
-  runExpo('export --platform ios --platform android --source-maps');
+  runCommand('expo export --platform ios --platform android --source-maps');
   for (const platform of ['ios', 'android']) {
     const [sourceMapPath = ''] = globSync(join(APP_DIRECTORY, `dist/_expo/static/js/${platform}/*.map`));
     const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as { sources: string[] };
@@ -63,5 +81,6 @@ function checkBundles(): void {
   }
 }
 
+checkNativeModules();
 checkPermissions();
 checkBundles();

@@ -42,6 +42,20 @@ const config: ExpoConfig = {
     bundleIdentifier: APPLICATION_ID,
     infoPlist: getUsageDescriptions(en),
     config: { usesNonExemptEncryption: false },
+    // op-sqlite has no privacy manifest, and the SQLite in it calls `stat` and `fstatfs`.
+    privacyManifests: {
+      NSPrivacyTracking: false,
+      NSPrivacyAccessedAPITypes: [
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryFileTimestamp',
+          NSPrivacyAccessedAPITypeReasons: ['C617.1'],
+        },
+        {
+          NSPrivacyAccessedAPIType: 'NSPrivacyAccessedAPICategoryDiskSpace',
+          NSPrivacyAccessedAPITypeReasons: ['E174.1'],
+        },
+      ],
+    },
   },
   android: {
     package: APPLICATION_ID,
