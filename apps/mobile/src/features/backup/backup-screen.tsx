@@ -70,7 +70,7 @@ export function BackupScreen(): ReactNode {
             key={table}
             icon={TABLE_ICONS[table]}
             title={t(`backup.records.${table}`)}
-            trailing={counts && <AppText color="textSecondary">{formatNumber(counts[table])}</AppText>}
+            value={counts && formatNumber(counts[table])}
           />
         ))}
       </RowGroup>
