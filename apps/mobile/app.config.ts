@@ -40,7 +40,11 @@ const config: ExpoConfig = {
   ),
   ios: {
     bundleIdentifier: APPLICATION_ID,
-    infoPlist: getUsageDescriptions(en),
+    infoPlist: {
+      ...getUsageDescriptions(en),
+      // A development build reaches Metro and the backend over HTTP on the local network.
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
     config: { usesNonExemptEncryption: false },
     // op-sqlite has no privacy manifest, and the SQLite in it calls `stat` and `fstatfs`.
     privacyManifests: {

@@ -1,4 +1,4 @@
-/* global jest */
+/* global jest, __dirname */
 require('./hermes-globals');
 
 // Native modules that jest-expo does not mock.
