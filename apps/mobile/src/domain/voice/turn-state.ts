@@ -40,10 +40,6 @@ const SOURCE_STATUSES: Record<TurnEvent['type'], readonly TurnStatus[]> = {
   corrected: ['done', 'failed'],
 };
 
-export function isTurnPending({ status }: TurnState): boolean {
-  return PENDING_STATUSES.includes(status);
-}
-
 /** Returns the step after the last one that succeeded, or undefined when nothing was stored. */
 export function getRetryStatus({ transcript, jobId, audioPath }: TurnState): TurnStatus | undefined {
   if (transcript) return 'translating';
