@@ -4,7 +4,8 @@ import { loadPaddleLineDetector } from './detection/paddle-line-detector.ts';
 import { checkKnownAnswer } from './known-answers/check-known-answer.ts';
 import { warnAboutSkippedRecognizer, type DedicatedScript } from './ocr-manifest.ts';
 import { createOcrPipeline } from './ocr-pipeline.ts';
-import { loadPaddleLineRecognizer, type RecognizerPaths } from './recognition/paddle-line-recognizer.ts';
+import { createPaddleRecognizerLoader } from './recognition/paddle-line-recognizer.ts';
+import type { RecognizerPaths } from './recognition/paddle-worker.ts';
 import {
   createTesseractRecognizers,
   findLanguageRecognizer,
@@ -25,15 +26,16 @@ export interface OcrWorkerOptions {
 export async function createWorker({ threadCount, ...options }: OcrWorkerOptions): Promise<OcrWorker> {
   configureOcrProcess(threadCount);
   const detectLines = await loadPaddleLineDetector(options.detectorPath, threadCount);
+  const loadRecognizer = createPaddleRecognizerLoader(threadCount);
   const recognizers: RecognizerSet = {
-    primary: await loadPaddleLineRecognizer(options.recognizerPaths, threadCount),
+    primary: await loadRecognizer(options.recognizerPaths),
     tesseract: createTesseractRecognizers(new TesseractPool(threadCount)),
     dedicated: [],
   };
   await checkKnownAnswer('Latn', detectLines, recognizers.primary);
   for (const { script, ...paths } of options.scriptRecognizers) {
     try {
-      const recognizeLine = await loadPaddleLineRecognizer(paths, threadCount);
+      const recognizeLine = await loadRecognizer(paths);
       await checkKnownAnswer(script, detectLines, recognizeLine);
       recognizers.dedicated.push({ script, recognizeLine });
     } catch (error) {

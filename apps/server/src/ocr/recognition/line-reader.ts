@@ -29,7 +29,7 @@ export class LineReader {
   readonly recognizers: RecognizerSet;
   readonly image: RgbImage;
   readonly #signal: AbortSignal;
-  readonly #results = new Map<LineRecognizer, Map<string, RecognizedLine>>();
+  readonly #results = new Map<LineRecognizer, Map<string, Promise<RecognizedLine>>>();
 
   constructor(image: RgbImage, recognizers: RecognizerSet, signal: AbortSignal) {
     this.recognizers = recognizers;
@@ -41,14 +41,19 @@ export class LineReader {
   async readBox(box: CornerPoints, recognizer?: ScriptRecognizer): Promise<RecognizedLine> {
     this.#signal.throwIfAborted();
     const recognizeLine = recognizer?.recognizeLine ?? this.recognizers.primary;
-    const linesByBox = this.#results.get(recognizeLine) ?? new Map<string, RecognizedLine>();
+    const linesByBox = this.#results.get(recognizeLine) ?? new Map<string, Promise<RecognizedLine>>();
     this.#results.set(recognizeLine, linesByBox);
     const line =
       linesByBox.get(box.join()) ??
       (recognizer
-        ? { box, words: await recognizeLine(this.image, box) }
-        : await recognizeWithShearRetry(recognizeLine, this.image, box));
+        ? recognizeLine(this.image, box).then((words) => ({ box, words }))
+        : recognizeWithShearRetry(recognizeLine, this.image, box));
     linesByBox.set(box.join(), line);
     return line;
+  }
+
+  /** Starts the primary recognizer on `boxes`. A failure is reported by the later `readBox` call. */
+  prefetchBoxes(boxes: CornerPoints[]): void {
+    void Promise.allSettled(boxes.map((box) => this.readBox(box)));
   }
 }

@@ -5,6 +5,8 @@ import { computeWeightedMean } from '../statistics.ts';
 // Tesseract writes Thai sara am as a ring plus sara aa, and reads the ring under a tone mark as a second tone mark.
 const THAI_SARA_AM_PATTERN = /(?:\u0E4D([\u0E48-\u0E4B]?)|(?<=[\u0E48-\u0E4B])\u0E49)\u0E32/g;
 
+export const MAX_PARALLEL_LINE_COUNT = 4;
+
 export interface Word {
   text: string;
   /** From 0 to 1. */

@@ -1,26 +1,20 @@
-import { readFile } from 'node:fs/promises';
 import type { CornerPoints } from '@translator-scanner/contracts';
+import { Tinypool } from 'tinypool';
 import { getAspectRatio } from '../geometry.ts';
 import { countStrokes } from '../image/count-strokes.ts';
 import { cropBox } from '../image/crop-box.ts';
 import type { RgbImage } from '../image/rgb-image.ts';
-import { loadImageModel } from '../onnx-model.ts';
-import { decodeCtc, parseClasses } from './ctc-decoder.ts';
-import type { LineRecognizer } from './line-recognizer.ts';
+import { MAX_PARALLEL_LINE_COUNT, type LineRecognizer, type Word } from './line-recognizer.ts';
+import type { RecognitionTask, RecognizerPaths } from './paddle-worker.ts';
 
-const NORMALIZATION = { means: [0.5, 0.5, 0.5], standardDeviations: [0.5, 0.5, 0.5] };
 const INPUT_HEIGHT = 48;
 const TIME_STEP_WIDTH = 8;
 const MIN_STEP_COUNT = 4;
 const MAX_INPUT_WIDTH = 4800;
 const WIDTH_PER_STROKE = 8.5;
 const MIN_WIDTH_SCALE = 0.65;
-
-export interface RecognizerPaths {
-  model: string;
-  /** The model's `inference.yml`. */
-  configuration: string;
-}
+/** Makes every worker load a model before the first request. */
+const BLANK_CROP: RgbImage = { data: new Uint8Array(3 * INPUT_HEIGHT ** 2), width: INPUT_HEIGHT, height: INPUT_HEIGHT };
 
 /** Recognition time is proportional to the width, so a line is narrowed as far as its strokes stay apart. */
 function selectInputWidth(image: RgbImage, box: CornerPoints): number {
@@ -32,14 +26,26 @@ function selectInputWidth(image: RgbImage, box: CornerPoints): number {
   );
 }
 
-export async function loadPaddleLineRecognizer(paths: RecognizerPaths, threadCount: number): Promise<LineRecognizer> {
-  const classes = parseClasses(await readFile(paths.configuration, 'utf8'));
-  const runModel = await loadImageModel(paths.model, threadCount, NORMALIZATION);
-  return async (image, box) => {
-    const { data, dims } = await runModel(cropBox(image, box, selectInputWidth(image, box), INPUT_HEIGHT));
-    if (dims[2] !== classes.length) {
-      throw new Error(`The recognizer has ${dims[2]} output classes, but its dictionary implies ${classes.length}`);
-    }
-    return decodeCtc(data, classes);
+/**
+ * Returns a loader whose recognizers share one pool of worker threads. A line is too small for ONNX Runtime to divide
+ * well among threads, so each thread reads its own line.
+ */
+export function createPaddleRecognizerLoader(
+  totalThreadCount: number,
+): (paths: RecognizerPaths) => Promise<LineRecognizer> {
+  const workerCount = Math.min(totalThreadCount, MAX_PARALLEL_LINE_COUNT);
+  const threadCount = Math.floor(totalThreadCount / workerCount);
+  // Ending a thread during inference aborts the process, so the pool is never shrunk and its tasks are never aborted.
+  const pool = new Tinypool({
+    filename: new URL('./paddle-worker.ts', import.meta.url).href,
+    minThreads: workerCount,
+    maxThreads: workerCount,
+    useAtomics: false,
+  });
+  return async (paths) => {
+    const recognizeCrop = (crop: RgbImage): Promise<Word[]> =>
+      pool.run({ paths, threadCount, crop } satisfies RecognitionTask);
+    await Promise.all(Array.from({ length: workerCount }, () => recognizeCrop(BLANK_CROP)));
+    return (image, box) => recognizeCrop(cropBox(image, box, selectInputWidth(image, box), INPUT_HEIGHT));
   };
 }

@@ -3,7 +3,7 @@ import PQueue from 'p-queue';
 import { getArea, getAspectRatio, turnBox } from '../geometry.ts';
 import { maxBy, sumBy } from '../statistics.ts';
 import type { LineReader } from './line-reader.ts';
-import { computeConfidence, joinWords, type RecognizedLine } from './line-recognizer.ts';
+import { computeConfidence, joinWords, MAX_PARALLEL_LINE_COUNT, type RecognizedLine } from './line-recognizer.ts';
 import { countScriptLetters, scoreLine } from './line-score.ts';
 import { readMixedLine } from './read-mixed-line.ts';
 import type { ScriptRecognizer } from './recognizer-set.ts';
@@ -21,7 +21,6 @@ const MIN_LONE_HAN_CONFIDENCE = 0.97;
 /** Applies to words in the selected script, for which Tesseract reports lower confidences. */
 const MIN_SCRIPT_CONFIDENCE = 0.55;
 const MAX_LINE_COUNT = 1000;
-const LINE_CONCURRENCY = 2;
 
 function isTall(box: CornerPoints): boolean {
   return getAspectRatio(box) < TALL_ASPECT_RATIO;
@@ -78,7 +77,7 @@ export async function recognizeLines(
     boxes.filter((box) => !isTall(box)),
     source,
   );
-  const lines = await new PQueue({ concurrency: LINE_CONCURRENCY }).addAll(
+  const lines = await new PQueue({ concurrency: MAX_PARALLEL_LINE_COUNT }).addAll(
     boxes.map((box) => () => readInBestDirection(reader, orientBox(box, plan), plan.recognizer)),
   );
   return lines.filter((line) => isPlausibleText(line, plan.recognizer));

@@ -3,7 +3,7 @@ import { getAspectRatio, sliceBox } from '../geometry.ts';
 import { sumBy } from '../statistics.ts';
 import { findLookalikePlan } from './find-lookalike-plan.ts';
 import type { LineReader } from './line-reader.ts';
-import { joinWords, type RecognizedLine } from './line-recognizer.ts';
+import { joinWords, MAX_PARALLEL_LINE_COUNT, type RecognizedLine } from './line-recognizer.ts';
 import { findUncoveredSpans, getWidthShare, scoreLine, selectTrustedWords } from './line-score.ts';
 import { resemblesScript } from './lookalike-scripts.ts';
 import { findLanguageRecognizer, type ScriptRecognizer } from './recognizer-set.ts';
@@ -35,7 +35,10 @@ function findIllegibleBoxes(line: RecognizedLine): CornerPoints[] {
 async function probeLines(reader: LineReader, boxes: CornerPoints[]): Promise<RecognizedLine[]> {
   const lines: RecognizedLine[] = [];
   const doubtfulBoxes: CornerPoints[] = [];
-  for (const box of boxes) {
+  for (const [index, box] of boxes.entries()) {
+    // The window grows with each legible line, so that little is wasted on text in another script.
+    const windowSize = Math.min(MAX_PARALLEL_LINE_COUNT, 2 + Math.max(0, index - doubtfulBoxes.length));
+    reader.prefetchBoxes(boxes.slice(index, index + windowSize));
     const line = await reader.readBox(box);
     lines.push(line);
     doubtfulBoxes.push(...(resemblesScript(joinWords(line.words), 'Latn') ? [box] : findIllegibleBoxes(line)));
