@@ -14,7 +14,6 @@ interface ChoiceRowProps {
   title: string;
   subtitle?: string;
   value?: string;
-  trailing?: ReactNode;
   isChecked: boolean;
   onPress: () => void;
 }

@@ -30,6 +30,14 @@ interface ListRowProps {
   isDisabled?: boolean;
 }
 
+export function Chevron(): ReactNode {
+  return (
+    <View style={getMirrorStyle()}>
+      <ChevronRight size={20} color={useColors().textSecondary} />
+    </View>
+  );
+}
+
 export function ListRow({
   title,
   subtitle,
@@ -79,11 +87,7 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-      {hasChevron && (
-        <View style={getMirrorStyle()}>
-          <ChevronRight size={20} color={colors.textSecondary} />
-        </View>
-      )}
+      {hasChevron && <Chevron />}
     </>
   );
   return (

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
 import { getMirrorStyle } from './layout-direction';
-import { MAX_CONTENT_WIDTH, SPACING, useColors } from './theme';
+import { MAX_CONTENT_WIDTH, MAX_CONTROL_FONT_SCALE, SPACING, useColors } from './theme';
 
 interface ScreenProps {
   title: string;
@@ -65,7 +65,7 @@ export function Screen({
             role="heading"
             variant={isTab ? 'title' : 'heading'}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={styles.fill}
           >
             {title}

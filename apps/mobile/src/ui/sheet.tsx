@@ -6,7 +6,15 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
-import { ANIMATION_DURATION_MS, FIXED_COLORS, MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from './theme';
+import {
+  ANIMATION_DURATION_MS,
+  FIXED_COLORS,
+  MAX_CONTENT_WIDTH,
+  MAX_CONTROL_FONT_SCALE,
+  RADIUS,
+  SPACING,
+  useColors,
+} from './theme';
 import { ToastHost } from './toast';
 
 const ENTRY_OFFSET = 48;
@@ -62,7 +70,7 @@ export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetP
                 role="heading"
                 variant="heading"
                 numberOfLines={3}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 style={styles.fill}
               >
                 {title}

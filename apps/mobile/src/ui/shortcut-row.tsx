@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
 import type { Action } from './button';
-import { RADIUS, SPACING, useColors } from './theme';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 
 /** Equally wide buttons with an icon above the label. */
@@ -17,7 +17,7 @@ export function ShortcutRow({ actions }: { actions: Required<Action>[] }): React
           style={[styles.shortcut, { backgroundColor: colors.accentSurface }]}
         >
           <Icon size={22} color={colors.accent} />
-          <AppText variant="caption" color="accent" isBold isCentered maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" color="accent" isBold isCentered maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {label}
           </AppText>
         </Touchable>

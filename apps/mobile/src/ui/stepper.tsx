@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatNumber } from '../i18n/formatting';
 import { AppText } from './app-text';
 import { IconButton } from './icon-button';
-import { SPACING } from './theme';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from './theme';
 
 interface StepperProps {
   /** Names the quantity in the accessible names of the two buttons. */
@@ -27,7 +27,7 @@ export function Stepper({ label, value, min, max = Infinity, onChange }: Stepper
         isDisabled={value <= min}
         onPress={() => onChange(value - 1)}
       />
-      <AppText isBold isCentered aria-live="polite" maxFontSizeMultiplier={1.4} style={styles.value}>
+      <AppText isBold isCentered aria-live="polite" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.value}>
         {formatNumber(value)}
       </AppText>
       <IconButton

@@ -8,13 +8,17 @@ import { formatNumber } from '../../i18n/formatting';
 import { AppText } from '../../ui/app-text';
 import { ListRow } from '../../ui/list-row';
 import { Stepper } from '../../ui/stepper';
+import { MAX_CONTROL_FONT_SCALE } from '../../ui/theme';
 import { formatPrice } from '../prices/price-formatting';
 
 export function BasketLineRow({ line, isCompact }: { line: BasketLine; isCompact?: boolean }): ReactNode {
   const { t } = useTranslation();
   const { mutate } = useStorageMutation(['basketLines'], changeBasketQuantity);
   const { id, name, price, currency, quantity } = line;
-  const textProps = isCompact ? { numberOfLines: 1, maxFontSizeMultiplier: 1.3 } : {};
+  const textProps = {
+    numberOfLines: isCompact ? 1 : undefined,
+    maxFontSizeMultiplier: isCompact ? 1.3 : MAX_CONTROL_FONT_SCALE,
+  };
   return (
     <ListRow
       accessory={

@@ -7,7 +7,7 @@ import type { Scan } from '../../domain/barcodes/scan';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
 import { copyText } from '../../ui/text-actions';
-import { SPACING } from '../../ui/theme';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../ui/theme';
 
 /** The format and text of a code, with a Copy button. */
 export function CodeValue({ code, format }: Scan): ReactNode {
@@ -18,7 +18,9 @@ export function CodeValue({ code, format }: Scan): ReactNode {
         <AppText variant="caption" color="textSecondary" isBold>
           {FORMAT_NAMES[format]}
         </AppText>
-        <AppText selectable>{code}</AppText>
+        <AppText selectable maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
+          {code}
+        </AppText>
       </View>
       <IconButton icon={Copy} label={t('common.copy')} onPress={() => copyText(code)} />
     </View>

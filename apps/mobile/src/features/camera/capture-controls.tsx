@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
-import { FIXED_COLORS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { FIXED_COLORS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { ShutterButton } from '../capture/camera-controls';
 import type { CaptureTrigger } from './camera-session';
@@ -55,7 +55,7 @@ export function CaptureControls({
             variant="secondary"
             isBold
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             style={{ color: FIXED_COLORS[isAutoOn ? 'black' : 'white'] }}
           >
             {t('camera.auto')}

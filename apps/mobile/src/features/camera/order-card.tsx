@@ -10,7 +10,7 @@ import { Button } from '../../ui/button';
 import { FullScreenModal } from '../../ui/full-screen-modal';
 import { IconButton } from '../../ui/icon-button';
 import { IS_LAYOUT_RTL } from '../../ui/layout-direction';
-import { SPACING } from '../../ui/theme';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../ui/theme';
 import { SpeakButton } from '../translation/speak-button';
 import type { MenuOrderState } from './use-menu-order';
 
@@ -55,13 +55,18 @@ export function OrderCard({ reading: { blocks, detected, target }, menu, onClose
               variant="title"
               color="accent"
               language={detected}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
               style={styles.large}
             >
               {`${quantity} ×`}
             </AppText>
             <View style={styles.dish}>
-              <AppText variant="title" language={detected} maxFontSizeMultiplier={1.4} style={styles.large}>
+              <AppText
+                variant="title"
+                language={detected}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                style={styles.large}
+              >
                 {label}
               </AppText>
               <AppText color="textSecondary" language={target}>

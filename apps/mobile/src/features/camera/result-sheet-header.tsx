@@ -11,7 +11,7 @@ import { hasPrice } from '../../domain/menu-order';
 import { AppText } from '../../ui/app-text';
 import { IconButton } from '../../ui/icon-button';
 import { ProgressBar } from '../../ui/progress-bar';
-import { RADIUS, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SPACING, TYPOGRAPHY, useColors } from '../../ui/theme';
 import { getLanguageName } from '../languages/language-names';
 
 const DETENTS = ['minimized', 'compact', 'expanded'] as const;
@@ -63,7 +63,13 @@ export function ResultSheetHeader({
       <View style={[styles.grabber, { backgroundColor: useColors().border }]} />
       <View style={styles.row}>
         <View style={styles.text}>
-          <AppText role="heading" variant="secondary" color="accent" isBold maxFontSizeMultiplier={1.4}>
+          <AppText
+            role="heading"
+            variant="secondary"
+            color="accent"
+            isBold
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {getTitle(reading, t)}
           </AppText>
           {isTranslating && (
@@ -72,7 +78,7 @@ export function ResultSheetHeader({
             </View>
           )}
           {hint && (
-            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={1.4}>
+            <AppText variant="caption" color="textSecondary" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
               {hint}
             </AppText>
           )}

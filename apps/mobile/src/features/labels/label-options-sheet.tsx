@@ -21,7 +21,7 @@ import { ChoiceRow } from '../../ui/choice-row';
 import { ListRow } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { Stepper } from '../../ui/stepper';
-import { SPACING } from '../../ui/theme';
+import { MAX_CONTROL_FONT_SCALE, SPACING } from '../../ui/theme';
 import { formatPrice } from '../prices/price-formatting';
 
 const LETTER_PAPER_REGIONS = ['US', 'CA', 'MX', 'PH', 'CL', 'CO'];
@@ -74,7 +74,7 @@ export function LabelOptionsSheet({ items, onClose }: { items: PriceItem[]; onCl
             variant="secondary"
             color={isOverLimit ? 'danger' : 'textSecondary'}
             isCentered
-            maxFontSizeMultiplier={1.4}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           >
             {isOverLimit
               ? t('prices.labels.tooMany', { limit: formatNumber(MAX_LABEL_COUNT) })

@@ -11,7 +11,7 @@ import { SearchField } from '../../ui/search-field';
 import { NoMatchesView } from '../../ui/state-view';
 import { showToast } from '../../ui/toast';
 import { PriceItemList } from '../prices/price-item-list';
-import { PriceText } from '../prices/price-text';
+import { formatPrice } from '../prices/price-formatting';
 import { usePriceSearch } from '../prices/use-price-search';
 import { LabelOptionsSheet } from './label-options-sheet';
 
@@ -64,7 +64,7 @@ export function LabelsScreen(): ReactNode {
             role="checkbox"
             title={item.name}
             subtitle={item.code}
-            trailing={<PriceText money={item} />}
+            value={formatPrice(item)}
             isChecked={selection.has(item.id)}
             onPress={() => toggleItem(item)}
           />

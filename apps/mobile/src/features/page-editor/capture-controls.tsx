@@ -9,7 +9,7 @@ import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
 import { IconButton } from '../../ui/icon-button';
 import { StoredImage } from '../../ui/stored-image';
-import { FIXED_COLORS, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
+import { FIXED_COLORS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 interface CaptureControlsProps {
@@ -33,7 +33,13 @@ export function CaptureControls({ title, lastPage, isBusy, ...props }: CaptureCo
       <View style={styles.row}>
         <IconButton variant="scrim" icon={X} label={t('common.close')} onPress={props.onClose} />
         <View style={styles.title}>
-          <AppText role="heading" isBold isCentered maxFontSizeMultiplier={1.4} style={styles.scrimText}>
+          <AppText
+            role="heading"
+            isBold
+            isCentered
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.scrimText}
+          >
             {title}
           </AppText>
         </View>
@@ -48,13 +54,18 @@ export function CaptureControls({ title, lastPage, isBusy, ...props }: CaptureCo
           style={styles.review}
         >
           <StoredImage path={lastPage.thumbnailPath} style={styles.thumbnail} />
-          <AppText variant="secondary" isBold style={styles.scrimText}>
+          <AppText variant="secondary" isBold maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.scrimText}>
             {t('documents.pageCount', { count: lastPage.index + 1 })}
           </AppText>
         </Touchable>
       ) : (
         <View style={[styles.title, styles.hint]}>
-          <AppText variant="secondary" isCentered style={styles.scrimText}>
+          <AppText
+            variant="secondary"
+            isCentered
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            style={styles.scrimText}
+          >
             {t('pageEditor.captureHint')}
           </AppText>
         </View>
@@ -71,7 +82,14 @@ export function CaptureControls({ title, lastPage, isBusy, ...props }: CaptureCo
         </View>
         {props.shutterButton}
         <View style={styles.side}>
-          {lastPage && <Button label={t('pageEditor.finish')} isDisabled={isBusy} onPress={props.onFinish} />}
+          {lastPage && (
+            <Button
+              label={t('pageEditor.finish')}
+              isDisabled={isBusy}
+              onPress={props.onFinish}
+              style={styles.finishButton}
+            />
+          )}
         </View>
       </View>
     </View>
@@ -90,6 +108,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     backgroundColor: FIXED_COLORS.scrim,
   },
+  finishButton: { width: '100%', maxWidth: 128, paddingHorizontal: SPACING.xs },
   hint: { alignSelf: 'center' },
   scrimText: { color: FIXED_COLORS.white },
   review: {

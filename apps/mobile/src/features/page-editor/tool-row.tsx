@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../ui/app-text';
 import type { Action } from '../../ui/button';
-import { DISABLED_OPACITY, MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
+import { DISABLED_OPACITY, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 /** Equal-width buttons, each with an icon above its label. */
@@ -18,7 +18,7 @@ export function ToolRow({ tools, isDisabled }: { tools: Required<Action>[]; isDi
           style={[styles.tool, isDisabled && { opacity: DISABLED_OPACITY }]}
         >
           <Icon size={22} color={colors.text} />
-          <AppText variant="caption" isCentered maxFontSizeMultiplier={1.4}>
+          <AppText variant="caption" isCentered maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {label}
           </AppText>
         </Touchable>

@@ -9,7 +9,7 @@ import { SectionTitle } from '../../ui/card';
 import { ChoiceRow } from '../../ui/choice-row';
 import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/theme';
-import { PriceText } from '../prices/price-text';
+import { formatPrice } from '../prices/price-formatting';
 
 interface ConflictProps {
   conflicts: PlannedRow[][];
@@ -60,7 +60,7 @@ function ConflictSheet({
             role="radio"
             title={row.item.name}
             subtitle={t('priceImport.row', { row: row.rowNumber })}
-            trailing={<PriceText money={row.item} />}
+            value={formatPrice(row.item)}
             isChecked={selectedRowNumbers.has(row.rowNumber)}
             onPress={() => selectRow(section.data, row)}
           />

@@ -1,7 +1,6 @@
 import Coins from 'lucide-react-native/icons/coins';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText } from '../../ui/app-text';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { CurrencyPicker } from '../prices/currency-picker';
@@ -23,11 +22,7 @@ export function CurrencyRow({ value, hasCurrencyColumn, onChange }: CurrencyRowP
           icon={Coins}
           title={t('prices.currency')}
           subtitle={hasCurrencyColumn ? t('priceImport.currencyHint') : undefined}
-          trailing={
-            <AppText isBold color="accent">
-              {value}
-            </AppText>
-          }
+          value={value}
           onPress={() => setIsOpen(true)}
         />
       </RowGroup>

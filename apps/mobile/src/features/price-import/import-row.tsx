@@ -5,7 +5,6 @@ import type { RejectedRow } from '../../domain/price-import/parse-rows';
 import { AppText } from '../../ui/app-text';
 import { ListRow } from '../../ui/list-row';
 import { formatPrice } from '../prices/price-formatting';
-import { PriceText } from '../prices/price-text';
 
 export function ImportRow({ row }: { row: PlannedRow | RejectedRow }): ReactNode {
   const { t } = useTranslation();
@@ -26,7 +25,7 @@ export function ImportRow({ row }: { row: PlannedRow | RejectedRow }): ReactNode
       remarks.push(t('priceImport.previousNote', { note: storedItem.note }));
   }
   return (
-    <ListRow title={item.name} subtitle={`${rowLabel} · ${item.code}`} trailing={<PriceText money={item} />}>
+    <ListRow title={item.name} subtitle={`${rowLabel} · ${item.code}`} value={formatPrice(item)}>
       {remarks.map((remark) => (
         <AppText key={remark} variant="caption" color="warning">
           {remark}

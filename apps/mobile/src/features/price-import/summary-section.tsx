@@ -8,7 +8,7 @@ import { formatNumber } from '../../i18n/formatting';
 import { AppText } from '../../ui/app-text';
 import { Banner } from '../../ui/banner';
 import { Card, Divider, RowGroup } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
+import { Chevron } from '../../ui/list-row';
 import { Sheet } from '../../ui/sheet';
 import { SPACING } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -34,7 +34,7 @@ export function SummarySection({ summary }: { summary: ImportSummary }): ReactNo
           return (
             <Touchable key={outcome} disabled={rowCount === 0} onPress={() => setOpenList(outcome)} style={styles.cell}>
               <Card style={styles.tile}>
-                <ListRow hasChevron={rowCount > 0}>
+                <View style={styles.countRow}>
                   <AppText
                     variant="heading"
                     color={rowCount === 0 ? 'textSecondary' : OUTCOME_COLORS[outcome]}
@@ -42,10 +42,11 @@ export function SummarySection({ summary }: { summary: ImportSummary }): ReactNo
                   >
                     {formatNumber(rowCount)}
                   </AppText>
-                  <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.3}>
-                    {t(`priceImport.outcomes.${outcome}`)}
-                  </AppText>
-                </ListRow>
+                  {rowCount > 0 && <Chevron />}
+                </View>
+                <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.3}>
+                  {t(`priceImport.outcomes.${outcome}`)}
+                </AppText>
               </Card>
             </Touchable>
           );
@@ -83,5 +84,6 @@ export function SummarySection({ summary }: { summary: ImportSummary }): ReactNo
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
   cell: { flexGrow: 1, flexBasis: '40%' },
-  tile: { padding: 0 },
+  tile: { paddingVertical: SPACING.md, paddingEnd: SPACING.md, gap: 2 },
+  countRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

@@ -22,12 +22,12 @@ import { NoMatchesView, StateView } from '../../ui/state-view';
 import { ExportSheet } from './export-sheet';
 import { openNewPriceItem } from './new-item-draft';
 import { PriceItemList } from './price-item-list';
-import { PriceText } from './price-text';
+import { formatPrice } from './price-formatting';
 import { usePriceSearch } from './use-price-search';
 
 const PriceItemRow = memo(function PriceItemRow({ item }: { item: PriceItem }): ReactNode {
   return (
-    <ListRow title={item.name} trailing={<PriceText money={item} />} onPress={() => router.push(`/prices/${item.id}`)}>
+    <ListRow title={item.name} value={formatPrice(item)} onPress={() => router.push(`/prices/${item.id}`)}>
       <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
         {item.code}
       </AppText>

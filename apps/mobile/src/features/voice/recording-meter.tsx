@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { formatNumber } from '../../i18n/formatting';
 import { AppText } from '../../ui/app-text';
-import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../ui/theme';
+import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../ui/theme';
 import type { Recording } from './use-turn-recorder';
 
 const COUNTDOWN_INTERVAL_MS = 250;
@@ -62,7 +62,7 @@ export function RecordingMeter({
         variant="secondary"
         isBold
         color={remainingSeconds <= WARNING_SECONDS ? 'danger' : 'textSecondary'}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         style={styles.countdown}
       >
         {t('voice.secondsLeft', { seconds: formatNumber(remainingSeconds) })}

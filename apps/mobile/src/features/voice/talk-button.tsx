@@ -7,7 +7,7 @@ import { Pressable, StyleSheet, View, type PressableProps } from 'react-native';
 import { useSetting } from '../../database/use-setting';
 import type { Side } from '../../domain/voice/conversation-sides';
 import { AppText } from '../../ui/app-text';
-import { RADIUS, SPACING, useColors } from '../../ui/theme';
+import { MAX_CONTROL_FONT_SCALE, RADIUS, SPACING, useColors } from '../../ui/theme';
 import { getLanguageName } from '../languages/language-names';
 import type { TurnRecorder } from './use-turn-recorder';
 import { TALK_MODE_SETTING } from './voice-settings';
@@ -91,10 +91,22 @@ export function TalkButton(props: TalkButtonProps): ReactNode {
       <View style={[styles.content, isCompact && styles.compactContent]}>
         <Icon size={30} color={colors[foreground]} />
         <View style={styles.text}>
-          <AppText isBold isCentered color={foreground} numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <AppText
+            isBold
+            isCentered
+            color={foreground}
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {findLanguage(language)?.nativeName}
           </AppText>
-          <AppText variant="caption" isCentered color={foreground} numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText
+            variant="caption"
+            isCentered
+            color={foreground}
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {t(`voice.captions.${isActive ? activeCaption : talkMode}`, { lng: captionLanguage })}
           </AppText>
         </View>

@@ -14,7 +14,7 @@ import { PagedList } from '../../../ui/paged-list';
 import { Screen } from '../../../ui/screen';
 import { StateView } from '../../../ui/state-view';
 import { StoredImage } from '../../../ui/stored-image';
-import { FIXED_COLORS, SPACING } from '../../../ui/theme';
+import { FIXED_COLORS, MAX_CONTROL_FONT_SCALE, SPACING } from '../../../ui/theme';
 import { Touchable } from '../../../ui/touchable';
 
 function CodeCard({ code }: { code: GeneratedCode }): ReactNode {
@@ -23,7 +23,7 @@ function CodeCard({ code }: { code: GeneratedCode }): ReactNode {
       <Card style={styles.card}>
         <StoredImage aria-hidden path={code.pngPath} resizeMode="contain" style={styles.image} />
         <View style={styles.caption}>
-          <AppText variant="secondary" isBold numberOfLines={1}>
+          <AppText variant="secondary" isBold numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
             {code.label}
           </AppText>
           <AppText variant="caption" color="textSecondary">
