@@ -12,7 +12,7 @@ import '@formatjs/intl-pluralrules/locale-data/zh.js';
 import { matchLanguageTag } from '../domain/language-tag';
 import ar from './locales/ar.json';
 import de from './locales/de.json';
-import { ENGLISH_CATALOG as en } from './locales/en/index';
+import en from './locales/en.json';
 import es from './locales/es.json';
 import fr from './locales/fr.json';
 import ja from './locales/ja.json';

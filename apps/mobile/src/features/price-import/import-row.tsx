@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { PlannedRow } from '../../domain/price-import/import-plan';
 import type { RejectedRow } from '../../domain/price-import/parse-rows';
+import { isolateText } from '../../i18n/isolate-text';
 import { AppText } from '../../ui/app-text';
 import { ListRow } from '../../ui/list-row';
 import { formatPrice } from '../prices/price-formatting';
@@ -25,7 +26,7 @@ export function ImportRow({ row }: { row: PlannedRow | RejectedRow }): ReactNode
       remarks.push(t('priceImport.previousNote', { note: storedItem.note }));
   }
   return (
-    <ListRow title={item.name} subtitle={`${rowLabel} · ${item.code}`} value={formatPrice(item)}>
+    <ListRow title={item.name} subtitle={`${rowLabel} · ${isolateText(item.code)}`} value={formatPrice(item)}>
       {remarks.map((remark) => (
         <AppText key={remark} variant="caption" color="warning">
           {remark}
