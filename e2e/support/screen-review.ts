@@ -6,19 +6,27 @@ import { runWithTextScale } from './text-scale.ts';
 export const SMALL_VIEWPORT = { width: 320, height: 640 };
 const REGULAR_VIEWPORT = { width: 390, height: 844 };
 const LARGE_TEXT_SCALE = 2;
+const DARK_BACKGROUND_SELECTOR = '[style*="background-color: rgb(13, 17, 23)"]';
 
 function waitForRender(page: Page) {
   return page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
 }
 
+/** The app can miss a media change that coincides with a render, so the change repeats until the theme applies. */
 async function setColorScheme(page: Page, colorScheme: 'light' | 'dark') {
-  await page.emulateMedia({ colorScheme });
-  await waitForRender(page);
+  const applyScheme = (scheme) => page.emulateMedia({ colorScheme: scheme }).then(() => waitForRender(page));
+  await expect(async () => {
+    await applyScheme(colorScheme);
+    const renderedScheme = (await page.locator(DARK_BACKGROUND_SELECTOR).count()) > 0 ? 'dark' : 'light';
+    if (renderedScheme !== colorScheme) await applyScheme(renderedScheme);
+    expect(renderedScheme).toBe(colorScheme);
+  }).toPass({ timeout: 30_000 });
 }
 
 async function findSeriousViolations(page: Page, runOnly?: string[]) {
+  const axeSource = (await page.evaluate(() => 'axe' in globalThis)) ? '/* Already injected. */' : undefined;
   // The default mode opens a second page for each analysis, to support cross-origin frames.
-  const builder = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'], runOnly });
+  const builder = new AxeBuilder({ page, axeSource }).setLegacyMode().options({ resultTypes: ['violations'], runOnly });
   const { violations } = await builder.analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

@@ -3,15 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from '../../ui/app-text';
-import {
-  DISABLED_OPACITY,
-  FIXED_COLORS,
-  MAX_CONTROL_FONT_SCALE,
-  MIN_TOUCH_SIZE,
-  RADIUS,
-  SPACING,
-  useColors,
-} from '../../ui/theme';
+import { DISABLED_OPACITY, FIXED_COLORS, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { getLanguageName } from './language-names';
 import { LanguagePicker, type LanguageChoice } from './language-picker';
@@ -48,7 +40,7 @@ export function LanguageButton({ isOnScrim, isDisabled, style, ...choice }: Lang
           isCentered
           adjustsFontSizeToFit
           numberOfLines={/[ （]/.test(language) ? 2 : 1}
-          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          maxFontSizeMultiplier={1.2}
           style={[styles.label, { color }]}
         >
           {language}
