@@ -100,6 +100,19 @@ describe.skipIf(!HAS_TEST_MODELS)('with Gemma 3 270M', () => {
     expect(server.getOutput()).not.toMatch(/house|maison/);
   });
 
+  test('segments of different lengths in one batch each get their own tokens', async () => {
+    const server = await createScopedServer({
+      loaders: { translation: loadTranslationEngine },
+      environment: { MODEL_MANIFEST: await writeManifest({}) },
+    });
+    const payload = { text: 'The museum is closed today.\nThe house is big.', source: 'en', target: 'fr' };
+    const translations = [];
+    while (translations.length < 12) {
+      translations.push((await injectTranslation(server, payload)).json().translation);
+    }
+    expect(translations.filter((translation) => !/^Le musée .*\nLa maison /.test(translation))).toEqual([]);
+  });
+
   test('a model that fails the known-answer check is not served', async () => {
     const knownAnswer = { text: 'Thank you.', source: 'en', target: 'fr', keyword: 'musée' };
     expect(await readLoadError({ knownAnswer })).toContain('Known-answer check failed');

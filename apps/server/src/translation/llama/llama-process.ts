@@ -14,6 +14,9 @@ export async function startLlamaProcess(options: Omit<LlamaWorkerOptions, 'cache
     moduleUrl: new URL('./llama-worker.ts', import.meta.url),
     workerOptions: { ...options, cacheDirectory } satisfies LlamaWorkerOptions,
     maxPendingTaskCount: MAX_PENDING_SEGMENT_COUNT,
+    // node-llama-cpp samples each sequence of a batch on its own libuv thread, and llama.cpp reorders the batch's logits
+    // on first access without a lock. Concurrent samplers would reorder them twice and take each other's tokens.
+    environment: { UV_THREADPOOL_SIZE: '1' },
   });
   return {
     generateText: (request, signal) => inferenceProcess.callMethod('generateText', request, signal),
