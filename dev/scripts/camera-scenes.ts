@@ -1,11 +1,11 @@
 import sharp from 'sharp';
 import { renderTextImage, type TextItem } from '../server/ocr/render-text-image.ts';
 
-export const SCENE_SIZE = { width: 1080, height: 1920 };
+const SCENE_SIZE = { width: 1080, height: 1920 };
 const WALL_COLOR = '#8d8478';
 
 export const SIGN_TEXT = 'The museum is closed today.';
-export const MENU_ROWS = [
+const MENU_ROWS = [
   ['Tomato soup', '4.50'],
   ['Chicken with rice', '12.00'],
   ['Grilled fish', '14.50'],

@@ -34,7 +34,7 @@ const saveCode = (storage) => insertGeneratedCode(storage, { label: 'New', conte
 function saveVoiceTurn(storage) {
   storage.files.set(TEMPORARY_URI, CONTENT);
   return recordTurn(
-    { storage, activeTurns: new Map(), onChange() {} },
+    { storage, activeTurns: new Map(), onRowsChanged() {} },
     { side: 'A', sourceLang: 'en', targetLang: 'fr' },
     async () => ({ fileUri: TEMPORARY_URI, durationMs: 1000 }),
   ).finally(() => storage.files.delete(TEMPORARY_URI));
