@@ -23,11 +23,13 @@ async function visitHistoryScreens(page, reviewScreen) {
     .click();
   await getButton(page, 'Edit and translate again').waitFor();
   await reviewScreen('history-translation');
-  await getButton(page, 'Back').click();
-  await getButton(page, 'Back').click();
 }
 
 export async function visitMoreScreens({ page }, reviewScreen) {
+  await page.goto('/missing-route');
+  await getButton(page, 'Go to Translate').waitFor();
+  await reviewScreen('not-found');
+
   await page.goto('/more');
   await getButton(page, 'About').waitFor();
   await reviewScreen('more');
@@ -56,7 +58,4 @@ export async function visitMoreScreens({ page }, reviewScreen) {
   await getButton(page, 'Discard').click();
 
   await visitHistoryScreens(page, reviewScreen);
-  await page.goto('/missing-route');
-  await getButton(page, 'Go to Translate').waitFor();
-  await reviewScreen('not-found');
 }

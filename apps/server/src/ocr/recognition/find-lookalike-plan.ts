@@ -1,3 +1,4 @@
+import { maxBy } from '../statistics.ts';
 import type { LineReader } from './line-reader.ts';
 import { joinWords, type RecognizedLine } from './line-recognizer.ts';
 import { getWidthShare, scoreLine } from './line-score.ts';
@@ -52,10 +53,8 @@ export async function findLookalikePlan(
   lines: RecognizedLine[],
   plans: Required<ReadingPlan>[],
 ): Promise<ReadingPlan | undefined> {
-  let best: { plan?: ReadingPlan; score: number } = { score: MIN_SCORE };
-  for (const plan of plans) {
-    const score = await scoreLookalikePlan(reader, lines, plan);
-    if (score > best.score) best = { plan, score };
-  }
-  return best.plan;
+  const candidates = await Promise.all(
+    plans.map(async (plan) => ({ plan, score: await scoreLookalikePlan(reader, lines, plan) })),
+  );
+  return maxBy([{ plan: undefined, score: MIN_SCORE }, ...candidates], ({ score }) => score).plan;
 }

@@ -52,8 +52,8 @@ export class LineReader {
     return line;
   }
 
-  /** Starts the primary recognizer on `boxes`. A failure is reported by the later `readBox` call. */
-  prefetchBoxes(boxes: CornerPoints[]): void {
-    void Promise.allSettled(boxes.map((box) => this.readBox(box)));
+  /** Starts reading `boxes`. A failure is reported by the later `readBox` call. */
+  prefetchBoxes(boxes: CornerPoints[], recognizer?: ScriptRecognizer): void {
+    void Promise.allSettled(boxes.map((box) => this.readBox(box, recognizer)));
   }
 }

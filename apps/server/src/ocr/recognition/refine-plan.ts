@@ -12,6 +12,27 @@ const FLAWLESS_SCORE = 0.99;
 const DISTINCTIVE_LETTER_BONUS = 0.015;
 const MIN_SCORE_GAIN = 0.015;
 
+/** Returns 0 unless `plan` reads a letter that is distinctive of its language. */
+async function computeScoreGain(
+  reader: LineReader,
+  plan: Required<ReadingPlan>,
+  samples: { box: CornerPoints; score: number }[],
+): Promise<number> {
+  const { script, distinctiveLetterPattern } = plan.recognizer;
+  let scoreGain = 0;
+  let hasDistinctiveLetter = false;
+  for (const { box, score } of samples) {
+    const line = await reader.readBox(orientBox(box, plan), plan.recognizer);
+    const letterCount = Array.from(joinWords(line.words)).filter((letter) =>
+      distinctiveLetterPattern?.test(letter),
+    ).length;
+    hasDistinctiveLetter ||= letterCount > 0;
+    scoreGain += scoreScriptLine(line, script) - score + Math.min(2, letterCount) * DISTINCTIVE_LETTER_BONUS;
+    if (scoreGain < 0) break;
+  }
+  return hasDistinctiveLetter ? scoreGain : 0;
+}
+
 /** Replaces the vote's model by the script's dedicated recognizer, or by the model of a language that fits better. */
 export async function refinePlan(reader: LineReader, plan: ReadingPlan, boxes: CornerPoints[]): Promise<ReadingPlan> {
   const hasSameScript = ({ script }: ScriptRecognizer): boolean => script === plan.recognizer?.script;
@@ -30,21 +51,11 @@ export async function refinePlan(reader: LineReader, plan: ReadingPlan, boxes: C
   if (samples.every(({ score }) => score >= FLAWLESS_SCORE)) return plan;
 
   const worstSamples = samples.sort((left, right) => left.score - right.score).slice(0, 2);
-  const candidates = [{ plan, scoreGain: MIN_SCORE_GAIN }];
-  for (const recognizer of variants) {
-    const candidate = { plan: { ...plan, recognizer }, scoreGain: 0 };
-    let hasDistinctiveLetter = false;
-    for (const { box, score } of worstSamples) {
-      const line = await reader.readBox(orientBox(box, plan), recognizer);
-      const letterCount = Array.from(joinWords(line.words)).filter((letter) =>
-        recognizer.distinctiveLetterPattern?.test(letter),
-      ).length;
-      hasDistinctiveLetter ||= letterCount > 0;
-      candidate.scoreGain +=
-        scoreScriptLine(line, recognizer.script) - score + Math.min(2, letterCount) * DISTINCTIVE_LETTER_BONUS;
-      if (candidate.scoreGain < 0) break;
-    }
-    if (hasDistinctiveLetter) candidates.push(candidate);
-  }
-  return maxBy(candidates, ({ scoreGain }) => scoreGain).plan;
+  const candidates = await Promise.all(
+    variants.map(async (recognizer) => {
+      const variantPlan = { ...plan, recognizer };
+      return { plan: variantPlan, scoreGain: await computeScoreGain(reader, variantPlan, worstSamples) };
+    }),
+  );
+  return maxBy([{ plan, scoreGain: MIN_SCORE_GAIN }, ...candidates], ({ scoreGain }) => scoreGain).plan;
 }

@@ -15,6 +15,8 @@ const MIN_EVIDENCE = 0.35;
 const DECISIVE_EVIDENCE = 1.2;
 /** After each sample, the better half of the candidates stays in the vote. */
 const SURVIVOR_SHARE = 0.5;
+/** Each model has its own thread. More would waste work after a decisive candidate. */
+const PARALLEL_CANDIDATE_COUNT = 2;
 
 /** A hypothesis about the text of an image. */
 export interface ReadingPlan {
@@ -49,7 +51,10 @@ export async function runVote(
 ): Promise<ReadingPlan | undefined> {
   let candidates = plans.map((plan) => ({ plan, evidence: 0, scoreSum: 0 }));
   for (const sample of boxes.flatMap(splitIntoSamples).slice(0, MAX_SAMPLE_COUNT)) {
-    for (const candidate of candidates) {
+    for (const [index, candidate] of candidates.entries()) {
+      for (const { plan } of candidates.slice(index, index + PARALLEL_CANDIDATE_COUNT)) {
+        reader.prefetchBoxes([orientBox(sample, plan)], plan.recognizer);
+      }
       const score = await scorePlan(reader, candidate.plan, sample);
       candidate.scoreSum += score;
       candidate.evidence += Math.max(0, score - NEUTRAL_SCORE) * getAspectRatio(sample);
