@@ -13,7 +13,7 @@ export async function openVoiceScreen(page: Page, sideBLanguage = 'French') {
 
 export function getTalkButton(page: Page, language: string) {
   const nativeName = LANGUAGES.find(({ name }) => name === language)?.nativeName;
-  return getButton(page, new RegExp(`^${nativeName} .+ to (talk|translate)$`));
+  return getButton(page, new RegExp(`^${nativeName} `));
 }
 
 export async function pressTalkButton(page: Page, language = 'English') {
