@@ -51,15 +51,30 @@ test('a model download shows progress, and the translation follows it', async ({
   await expect(page.getByRole('progressbar')).toBeHidden();
 });
 
-test('a language that the server lacks is disabled, with the reason', async ({ page }) => {
+test('a language that the server lacks is not the initial target, and is disabled with the reason', async ({
+  page,
+}) => {
   await page.route('**/api/languages', async (route) => {
     const languages = await (await route.fetch()).json();
     await route.fulfill({
-      json: languages.map((language) => ({ ...language, supportsTarget: language.code !== 'ja' })),
+      json: languages.map((language) => ({ ...language, supportsTarget: language.code === 'fr' })),
     });
   });
   await page.goto('/');
-  await page.getByRole('button', { name: 'Translate to' }).click();
+  await getButton(page, 'Translate to: French').click();
   await page.getByRole('textbox', { name: 'Search languages' }).fill('日本語');
   await expect(getButton(page, 'Japanese Not available on this server')).toBeDisabled();
+});
+
+test('a failed engine is reported, and the screen recovers with the server', async ({ page }) => {
+  const status = { state: 'failed' };
+  await page.clock.install();
+  await page.route('**/health/live', (route) =>
+    route.fulfill({ json: { engines: { translation: status, ocr: status, transcription: status } } }),
+  );
+  await page.goto('/');
+  await expect(page.getByRole('alert')).toHaveText('This feature isn’t working on the server right now');
+  await page.unrouteAll();
+  await page.clock.fastForward(15_000);
+  await expect(page.getByRole('alert')).toBeHidden();
 });

@@ -25,7 +25,7 @@ import { StateView } from '../../ui/state-view';
 import { copyText } from '../../ui/text-actions';
 import { LanguageButton } from '../languages/language-button';
 import { getLanguageName } from '../languages/language-names';
-import { DEFAULT_TARGET_SETTING } from '../languages/language-settings';
+import { listedLanguageSchema, useDefaultTarget } from '../languages/language-settings';
 import { EngineStatusBanner } from '../server/engine-status-banner';
 import { ServiceErrorBanner } from '../server/service-error-banner';
 import { ResultWarnings } from '../translation/result-warnings';
@@ -43,10 +43,10 @@ interface TranslationSource {
 function DocumentTranslationView({ document, sourcePages }: TranslationSource): ReactNode {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
-  const [defaultTarget] = useSetting(DEFAULT_TARGET_SETTING);
+  const [defaultTarget] = useDefaultTarget();
   const [target, setTarget] = useSetting({
-    ...DEFAULT_TARGET_SETTING,
     key: 'documentTarget',
+    schema: listedLanguageSchema,
     defaultValue: defaultTarget,
   });
   const { pages, warnings, completedFraction, isTranslating, error, startTranslation, cancelTranslation } =

@@ -22,7 +22,10 @@ export function useServerHealth(): UseQueryResult<HealthResponse> {
     retryOnMount: false,
     refetchInterval: ({ state: { data, error } }) => {
       if (error) return FAILURE_POLL_INTERVAL_MS;
-      return data && Object.values(data.engines).some(isEngineStarting) ? STARTUP_POLL_INTERVAL_MS : false;
+      const statuses = data ? Object.values(data.engines) : [];
+      if (statuses.some(isEngineStarting)) return STARTUP_POLL_INTERVAL_MS;
+      // A failed engine disables its screens, which must recover once the server is repaired.
+      return statuses.some(({ state }) => state === 'failed') && FAILURE_POLL_INTERVAL_MS;
     },
   });
 }

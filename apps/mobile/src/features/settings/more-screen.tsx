@@ -7,18 +7,17 @@ import History from 'lucide-react-native/icons/rotate-ccw-clock';
 import Server from 'lucide-react-native/icons/server';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSetting } from '../../database/use-setting';
 import { RowGroup } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { getLanguageName } from '../languages/language-names';
 import { LanguagePicker } from '../languages/language-picker';
-import { DEFAULT_TARGET_SETTING } from '../languages/language-settings';
+import { useDefaultTarget } from '../languages/language-settings';
 import { useLanguagePair } from '../translation/use-language-pair';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const [defaultTarget, setDefaultTarget] = useSetting(DEFAULT_TARGET_SETTING);
+  const [defaultTarget, setDefaultTarget] = useDefaultTarget();
   const { setTarget } = useLanguagePair();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const changeDefaultTarget = (code: string): void => {

@@ -12,6 +12,7 @@ import { getLanguageName } from '../languages/language-names';
 import { useRecentLanguages } from '../languages/language-settings';
 import { useLanguageSupport } from '../languages/use-language-support';
 import { EngineStatusBanner } from '../server/engine-status-banner';
+import { useServerHealth } from '../server/server-queries';
 import { ServiceErrorBanner } from '../server/service-error-banner';
 import { LanguagePairBar } from './language-pair-bar';
 import { RecentTranslations } from './recent-translations';
@@ -27,6 +28,8 @@ function useLanguagePairHint(source: string, target: string): string | undefined
   const { t } = useTranslation();
   const isSourceSupported = useLanguageSupport('supportsSource');
   const isTargetSupported = useLanguageSupport('supportsTarget');
+  const { data: health } = useServerHealth();
+  if (health?.engines.translation.state === 'failed') return t('errors.engineUnavailable');
   if (source === target) return t('languages.sameLanguage');
   if (!isSourceSupported(source)) return t('translation.unsupportedSource', { language: getLanguageName(source) });
   if (!isTargetSupported(target)) return t('translation.unsupportedTarget', { language: getLanguageName(target) });

@@ -1,6 +1,6 @@
 import { AUTO_DETECT } from '@translator-scanner/contracts';
 import { useSetting, type Setting } from '../../database/use-setting';
-import { DEFAULT_TARGET_SETTING, listedLanguageSchema } from '../languages/language-settings';
+import { listedLanguageSchema, useDefaultTarget } from '../languages/language-settings';
 
 const LAST_SOURCE_SETTING: Setting<string> = {
   key: 'lastSource',
@@ -17,7 +17,7 @@ interface LanguagePair {
 
 /** The languages of the Translate tab. They persist across restarts. */
 export function useLanguagePair(): LanguagePair {
-  const [defaultTarget] = useSetting(DEFAULT_TARGET_SETTING);
+  const [defaultTarget] = useDefaultTarget();
   const [source, setSource] = useSetting(LAST_SOURCE_SETTING);
   const [target, setTarget] = useSetting({
     key: 'lastTarget',
