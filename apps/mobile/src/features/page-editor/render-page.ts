@@ -28,28 +28,37 @@ const LEVELS_MATRICES = {
   blackAndWhite: createLevelsMatrix(0.5, 0.84, true),
 };
 
-export function findPageCorners(scope: SkiaScope, photo: SkImage): CornerPoints | undefined {
-  const image = readPixels(scope.resizeImage(photo, DETECTION_LONG_EDGE));
+interface DecodedPhoto {
+  image: SkImage;
+  /** The source for detection and the thumbnail: each use of `image` is slow, and Skia ignores mipmaps under perspective. */
+  reducedImage: SkImage;
+}
+
+export function decodePhoto(scope: SkiaScope, bytes: Uint8Array): DecodedPhoto {
+  const image = scope.decodeImage(bytes);
+  return { image, reducedImage: scope.resizeImage(image, 1.5 * THUMBNAIL_LONG_EDGE) };
+}
+
+export function findPageCorners(scope: SkiaScope, photo: DecodedPhoto): CornerPoints | undefined {
+  const image = readPixels(scope.resizeImage(photo.reducedImage, DETECTION_LONG_EDGE));
   const corners = detectPageCorners(image);
-  return corners && scaleCorners(corners, image, getImageSize(photo));
+  return corners && scaleCorners(corners, image, getImageSize(photo.image));
 }
 
 /** Flattens and filters `photo`. `showThumbnail` receives a preview before the slower full-size image is rendered. */
 export async function renderPage(
   scope: SkiaScope,
-  photo: SkImage,
+  photo: DecodedPhoto,
   adjustments: PageAdjustments,
   showThumbnail: (jpeg: Uint8Array) => Promise<void>,
 ): Promise<RenderedPage> {
-  const photoSize = getImageSize(photo);
+  const photoSize = getImageSize(photo.image);
   const corners = rotateCorners(adjustments.corners, adjustments.rotation);
   const pageSize = computePageSize(corners, photoSize);
   const thumbnailSize = scaleToLongEdge(pageSize, THUMBNAIL_LONG_EDGE);
-  // Skia ignores mipmaps under perspective, so the thumbnail is flattened from a reduced photo.
-  const reducedPhoto = scope.resizeImage(photo, 1.5 * THUMBNAIL_LONG_EDGE);
-  const reducedCorners = scaleCorners(corners, photoSize, getImageSize(reducedPhoto));
+  const reducedCorners = scaleCorners(corners, photoSize, getImageSize(photo.reducedImage));
   const thumbnailImage = scope.renderShader(
-    scope.createWarpShader(reducedPhoto, thumbnailSize, reducedCorners),
+    scope.createWarpShader(photo.reducedImage, thumbnailSize, reducedCorners),
     thumbnailSize,
   );
 
@@ -69,5 +78,5 @@ export async function renderPage(
   };
   const thumbnail = await renderJpeg(thumbnailImage, thumbnailSize);
   await showThumbnail(thumbnail);
-  return { ...adjustments, ...pageSize, thumbnail, image: await renderJpeg(photo, pageSize, corners) };
+  return { ...adjustments, ...pageSize, thumbnail, image: await renderJpeg(photo.image, pageSize, corners) };
 }

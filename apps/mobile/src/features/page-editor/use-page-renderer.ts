@@ -14,7 +14,7 @@ import { waitForDuration } from '../../domain/wait-for-duration';
 import { useDependencies } from '../../platform/app-dependencies';
 import { readBytes } from '../../platform/file-store';
 import { prepareImage } from '../capture/prepare-image';
-import { findPageCorners, renderPage } from './render-page';
+import { decodePhoto, findPageCorners, renderPage } from './render-page';
 import { SkiaScope } from './skia-images';
 
 /** A page that fills three quarters of the photo keeps its full resolution. */
@@ -50,20 +50,23 @@ export function usePageRenderer(): PageRenderer {
     scanPhoto: (uri) =>
       SkiaScope.run(async (scope) => {
         const photo = await prepareImage(fileStore, uri, PHOTO_OPTIONS);
-        const image = scope.decodeImage(photo.bytes);
-        const corners = findPageCorners(scope, image) ?? getImageCorners(photo);
-        return { photo, ...(await renderPage(scope, image, { corners, rotation: 0, colorFilter }, showThumbnail)) };
+        const decodedPhoto = decodePhoto(scope, photo.bytes);
+        const corners = findPageCorners(scope, decodedPhoto) ?? getImageCorners(photo);
+        return {
+          photo,
+          ...(await renderPage(scope, decodedPhoto, { corners, rotation: 0, colorFilter }, showThumbnail)),
+        };
       }),
     renderAdjustedPage: (page, changes) =>
       SkiaScope.run(async (scope) => {
         if (changes.colorFilter) setColorFilter(changes.colorFilter);
-        const image = scope.decodeImage(await readBytes(fileStore.openFile(page.photoPath)));
+        const decodedPhoto = decodePhoto(scope, await readBytes(fileStore.openFile(page.photoPath)));
         const adjustments = {
           corners: JSON.parse(page.corners),
           rotation: page.rotation,
           colorFilter: page.colorFilter,
         };
-        return renderPage(scope, image, { ...adjustments, ...changes }, showThumbnail);
+        return renderPage(scope, decodedPhoto, { ...adjustments, ...changes }, showThumbnail);
       }),
   };
 }
