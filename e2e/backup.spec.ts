@@ -68,7 +68,7 @@ test('a shared archive is deleted after ten minutes', async ({ page }) => {
   await page.clock.fastForward('06:00');
   const { fileName } = await captureSharedFile(page, getButton(page, 'Create backup'));
   await page.clock.fastForward('06:00');
-  expect(await listStoredFiles(page)).toEqual([`backup-output/${fileName}`]);
+  await expect.poll(() => listStoredFiles(page)).toEqual([`backup-output/${fileName}`]);
   await page.clock.fastForward('05:00');
   await expect.poll(() => listStoredFiles(page)).toEqual([]);
 });
@@ -96,7 +96,7 @@ test('a restore that is declined, cancelled or interrupted by a restart changes 
     await expect(page.getByRole('dialog')).toHaveCount(0);
     await expect(getButton(page, 'Create backup')).toBeVisible();
     await expect(page.getByRole('alert')).toHaveCount(0);
-    expect(await readRowsAndPaths(page)).toEqual(initialState);
+    await expect.poll(() => readRowsAndPaths(page)).toEqual(initialState);
   };
 
   await chooseArchive(page, ARCHIVE_FIXTURE_PATH);

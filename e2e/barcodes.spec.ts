@@ -96,7 +96,7 @@ for (const isOffline of [false, true]) {
       await getButton(page, 'Delete code').click();
       await getButton(page, 'Delete').click();
       await expect(getVisibleText(page, 'No codes yet')).toBeVisible();
-      expect(await listStoredFiles(page)).toEqual([]);
+      await expect.poll(() => listStoredFiles(page)).toEqual([]);
     });
   });
 }

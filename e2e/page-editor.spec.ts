@@ -26,6 +26,14 @@ async function measureStoredPage(page) {
   return { width: info.width, height: info.height, aspectRatio: info.width / info.height, paperLevel };
 }
 
+/** The tools are disabled only some time after the click, so a new image path is the sign that it was applied. */
+async function applyAdjustment(page, control) {
+  const readImagePaths = () => executeSql(page, 'SELECT imagePath FROM pages');
+  const previousPaths = await readImagePaths();
+  await control.click();
+  await expect.poll(readImagePaths).not.toEqual(previousPaths);
+}
+
 async function deleteShownPage(page) {
   await getButton(page, 'Crop').waitFor();
   await getButton(page, 'Delete').click();
@@ -43,19 +51,18 @@ test('a shot is flattened without its shadow, and can be filtered, rotated, crop
   const detected = await measureStoredPage(page);
   expect(detected).toMatchObject({ aspectRatio: expect.closeTo(0.707, 2), paperLevel: 255 });
 
-  await page.getByRole('radio', { name: 'Black & white' }).click();
+  await applyAdjustment(page, page.getByRole('radio', { name: 'Black & white' }));
   expect(await measureStoredPage(page)).toEqual(detected);
-  await page.getByRole('radio', { name: 'Original' }).click();
+  await applyAdjustment(page, page.getByRole('radio', { name: 'Original' }));
   expect((await measureStoredPage(page)).paperLevel).toBeLessThan(160);
-  await getButton(page, 'Rotate').click();
+  await applyAdjustment(page, getButton(page, 'Rotate'));
   expect(await measureStoredPage(page)).toMatchObject({ width: detected.height, height: detected.width });
 
   await getButton(page, 'Crop').click();
   await getButton(page, 'Whole photo').click();
   await dragCorner(page, 'Top left corner', 60, -20);
   await page.mouse.up();
-  await getButton(page, 'Done').click();
-  await waitForStoredPage(page);
+  await applyAdjustment(page, getButton(page, 'Done'));
   const [{ corners }] = await executeSql(page, 'SELECT corners FROM pages');
   expect(JSON.parse(corners).flat()).toEqual([expect.closeTo(221, -1), 0, 1200, 0, 1200, 1600, 0, 1600]);
 

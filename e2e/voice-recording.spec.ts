@@ -37,8 +37,8 @@ function isMicrophoneLive(page) {
 
 async function expectNoRecording(page) {
   expect(await isMicrophoneLive(page)).toBe(false);
-  expect(await executeSql(page, 'SELECT id FROM conversations UNION SELECT id FROM voiceTurns')).toEqual([]);
-  expect(await listStoredFiles(page)).toEqual([]);
+  await expect.poll(() => executeSql(page, 'SELECT id FROM conversations UNION SELECT id FROM voiceTurns')).toEqual([]);
+  await expect.poll(() => listStoredFiles(page)).toEqual([]);
 }
 
 async function expectCompletedTurn(page) {
