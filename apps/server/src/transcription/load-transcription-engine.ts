@@ -5,6 +5,7 @@ import { InferenceProcess } from '../inference/inference-process.ts';
 import type { ModelFile } from '../models/model-file.ts';
 import { readManifestEntry } from '../models/model-manifest.ts';
 import { isSteadySound } from './audio/audio-levels.ts';
+import { shortenPauses } from './audio/shorten-pauses.ts';
 import { DEFAULT_SPEECH_MANIFEST } from './default-speech-models.ts';
 import { buildRoutingTable, speechManifestSchema, type SpeechManifest, type SpeechModel } from './speech-manifest.ts';
 import type { ModelTranscript } from './speech-model-session.ts';
@@ -14,6 +15,8 @@ import { transcribeWithRetry } from './transcribe-with-retry.ts';
 import { SAMPLE_RATE, type TranscriptionEngine, type TranscriptionRequest } from './transcription-engine.ts';
 
 const MAX_PENDING_TASK_COUNT = 16;
+/** A clip that fits the shortest model window gains little from shorter pauses. */
+const MAX_UNEDITED_SAMPLE_COUNT = 10 * SAMPLE_RATE;
 const SCRIPTS_WITHOUT_SPACES = new Set<string | undefined>(['Hans', 'Hant', 'Jpan']);
 
 /** Downloads every model, then loads and checks the first one. The others load on first use. */
@@ -74,7 +77,8 @@ export async function loadTranscriptionEngine(
       const models = routingTable.get(language);
       if (!models?.[0]) throw new ApiError('unsupported_language', `No speech model supports language "${language}"`);
       const { maxChunkSeconds } = models.find((model) => !model.skipsLongerAudio) ?? models[0];
-      const texts = await transcribeInChunks(clipSamples, maxChunkSeconds, async (chunk) => {
+      const speechSamples = clipSamples.length > MAX_UNEDITED_SAMPLE_COUNT ? shortenPauses(clipSamples) : clipSamples;
+      const texts = await transcribeInChunks(speechSamples, maxChunkSeconds, async (chunk) => {
         const speechRange = !isSteadySound(chunk) && (await speechProcess.callMethod('findSpeechRange', chunk, signal));
         if (!speechRange) return '';
         const samples = chunk.slice(...speechRange);

@@ -23,11 +23,16 @@ export function computeFrameLevels(samples: Float32Array, preEmphasis = 0): Floa
   });
 }
 
+/** Returns 0 for empty `levels`. `fraction` is at least 0 and below 1. */
+export function getQuantile(levels: Float32Array, fraction: number): number {
+  return levels.toSorted()[Math.floor(levels.length * fraction)] ?? 0;
+}
+
 function measureLevels(samples: Float32Array, preEmphasis = 0): { peakLevel: number; backgroundLevel: number } {
   const levels = computeFrameLevels(samples, preEmphasis).sort();
   return {
     peakLevel: levels.at(-1 - CLICK_FRAME_COUNT) ?? 0,
-    backgroundLevel: levels[Math.floor(levels.length / 4)] ?? 0,
+    backgroundLevel: getQuantile(levels, 0.25),
   };
 }
 

@@ -12,6 +12,14 @@ test('cuts in the longest pause of the window', () => {
   expect(durations).toEqual([expect.closeTo(7.2, 1), expect.closeTo(4.8, 1)]);
 });
 
+test('passes over a longer pause that would add a chunk', () => {
+  const samples = createWhiteNoise(0.3, 56)
+    .fill(0, 22 * SAMPLE_RATE, 23 * SAMPLE_RATE)
+    .fill(0, 28 * SAMPLE_RATE, 28.2 * SAMPLE_RATE);
+  const durations = splitAudioAtPauses(samples, 30).map((chunk) => chunk.length / SAMPLE_RATE);
+  expect(durations).toEqual([expect.closeTo(28.1, 1), expect.closeTo(27.9, 1)]);
+});
+
 test('keeps every sample in order, in chunks within the limit', async () => {
   const noise = createWhiteNoise(0.3, 63);
   await fc.assert(
