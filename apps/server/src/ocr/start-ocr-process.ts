@@ -1,18 +1,23 @@
 import { InferenceProcess } from '../inference/inference-process.ts';
 import type { OcrEngine } from './ocr-engine.ts';
 
-const MAX_PENDING_IMAGE_COUNT = 16;
+/** With a longer queue, an overloaded server would reply after the client's timeout. */
+const PENDING_IMAGES_PER_THREAD = 4;
 
 export interface OcrWorker extends Pick<OcrEngine, 'readImage'> {
   getCapabilities(): { languages: string[] };
 }
 
 /** Starts the child process whose `moduleUrl` creates an `OcrWorker`, and waits until its models are loaded. */
-export async function startOcrProcess(moduleUrl: URL, workerOptions: unknown, signal: AbortSignal): Promise<OcrEngine> {
+export async function startOcrProcess(
+  moduleUrl: URL,
+  workerOptions: { threadCount: number },
+  signal: AbortSignal,
+): Promise<OcrEngine> {
   const inferenceProcess = new InferenceProcess<OcrWorker>({
     moduleUrl,
     workerOptions,
-    maxPendingTaskCount: MAX_PENDING_IMAGE_COUNT,
+    maxPendingTaskCount: PENDING_IMAGES_PER_THREAD * Math.max(2, workerOptions.threadCount),
     environment: { ORT_DISABLE_TELEMETRY: '1' },
   });
   try {
