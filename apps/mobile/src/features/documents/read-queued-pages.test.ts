@@ -1,4 +1,4 @@
-import { beforeEach, expect, test, vi } from 'vitest';
+import { beforeEach, expect, onTestFinished, test, vi } from 'vitest';
 import { insertDocument } from '../../../../../dev/testing/document-fixtures';
 import { createTestStorage } from '../../../../../dev/testing/test-storage';
 import { ServiceError } from '../../api/service-error';
@@ -38,6 +38,13 @@ test('reads every page once, two at a time', async () => {
   expect(await findDocument(storage, document.id)).toMatchObject({ status: 'ready' });
 });
 
+test('reads one page at a time while two would exceed the timeout', async () => {
+  onTestFinished(() => vi.useRealTimers());
+  await runQueue(() => vi.setSystemTime(Date.now() + 11_000));
+  expect(await listResults()).toEqual(['a', 'b', 'c', 'd']);
+  expect(Math.max(...activeCounts)).toBe(1);
+});
+
 test.each(['timeout', 'busy'])(
   'after %s with two in flight, continues one at a time and loses no page',
   async (kind) => {
@@ -51,10 +58,10 @@ test.each(['timeout', 'busy'])(
 
 test('fails a page that also times out alone, and one whose file is missing', async () => {
   storage.files.delete(document.pages[3].imagePath);
-  const onRequest = vi.fn((name) => name === 'a' && Promise.reject(new ServiceError('timeout')));
+  const onRequest = vi.fn((name) => name === 'b' && Promise.reject(new ServiceError('timeout')));
   await runQueue(onRequest);
-  expect(await listResults()).toEqual(['timeout', 'b', 'c', 'failed']);
-  expect(onRequest.mock.calls.filter(([name]) => name === 'a')).toHaveLength(2);
+  expect(await listResults()).toEqual(['a', 'timeout', 'c', 'failed']);
+  expect(onRequest.mock.calls.filter(([name]) => name === 'b')).toHaveLength(2);
   expect(await findDocument(storage, document.id)).toMatchObject({ status: 'partial' });
 });
 
@@ -71,7 +78,7 @@ test.each(['offline', 'unreachable', 'modelLoading', 'unauthorized'])(
 );
 
 test('sends no further page of a document that is deleted during the read', async () => {
-  const onRequest = vi.fn(() => deleteDocument(storage, document.id));
+  const onRequest = vi.fn((name) => name !== 'a' && deleteDocument(storage, document.id));
   await runQueue(onRequest);
-  expect(onRequest.mock.calls.flat()).toEqual(['a', 'b']);
+  expect(onRequest.mock.calls.flat()).toEqual(['a', 'b', 'c']);
 });

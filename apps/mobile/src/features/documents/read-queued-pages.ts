@@ -1,4 +1,5 @@
 import { toBase64 } from '@exodus/bytes/base64.js';
+import { REQUEST_TIMEOUT_MS } from '@translator-scanner/contracts';
 import { isServiceError, ServiceError } from '../../api/service-error';
 import type { TranslationService } from '../../api/translation-service';
 import type { AppStorage } from '../../database/database';
@@ -11,6 +12,8 @@ import {
 import { readBytes } from '../../platform/file-store';
 
 const MAX_CONCURRENT_READS = 2;
+/** Two reads share the uplink and the server, so each takes about twice as long as one alone. */
+const MAX_SINGLE_READ_MS = 0.4 * REQUEST_TIMEOUT_MS;
 
 interface ReadingJob {
   storage: AppStorage;
@@ -39,26 +42,26 @@ export function isServerUnavailable(error: unknown): boolean {
 }
 
 /**
- * Reads pending pages, two at a time, until none is left. Rejects when the server is unavailable, which leaves them
- * pending. A small server reads one page after another, so an overload with two in flight lowers the concurrency to
- * one, and that page is read again before it can fail.
+ * Reads pending pages until none is left. Rejects when the server is unavailable, which leaves them pending.
+ * Pages are read two at a time once one read shows that two fit the timeout. An overload with two in flight lowers
+ * the concurrency to one, and that page is read again before it can fail.
  */
 export async function readQueuedPages({ storage, translationService, signal, onProgress }: ReadingJob): Promise<void> {
   const activeReads = new Map<string, ActiveRead>();
   const errors: unknown[] = [];
-  let concurrency = MAX_CONCURRENT_READS;
+  let isFastEnough = false;
+  let isOverloaded = false;
 
   async function readPage(page: QueuedPage): Promise<void> {
     try {
       const image = toBase64(await readBytes(storage.fileStore.openFile(page.imagePath)));
-      await saveRecognizedText(
-        storage,
-        page,
-        await translationService.readImage(image, 'image/jpeg', undefined, { signal }),
-      );
+      const startTime = Date.now();
+      const reading = await translationService.readImage(image, 'image/jpeg', undefined, { signal });
+      isFastEnough ||= Date.now() - startTime <= MAX_SINGLE_READ_MS;
+      await saveRecognizedText(storage, page, reading);
     } catch (error) {
       if (isServerUnavailable(error)) throw error;
-      if (isServiceError(error, 'timeout', 'busy') && activeReads.get(page.id)?.hasOverlapped) concurrency = 1;
+      if (isServiceError(error, 'timeout', 'busy') && activeReads.get(page.id)?.hasOverlapped) isOverloaded = true;
       else await markPageFailed(storage, page, error instanceof ServiceError ? error.kind : null);
     }
   }
@@ -68,6 +71,7 @@ export async function readQueuedPages({ storage, translationService, signal, onP
     const queuedPages = errors.length === 0 ? await listQueuedPages(storage, 2 * MAX_CONCURRENT_READS) : [];
     // A read that ended during the query may have made its result stale.
     if (activeReads.size !== activeCount) continue;
+    const concurrency = isFastEnough && !isOverloaded ? MAX_CONCURRENT_READS : 1;
     for (const page of queuedPages) {
       if (activeReads.size >= concurrency || activeReads.has(page.id)) continue;
       const completion = readPage(page)
