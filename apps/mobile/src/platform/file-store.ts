@@ -38,3 +38,12 @@ export interface FileStore {
 export async function readBytes(file: Blob | Promise<Blob>): Promise<Uint8Array> {
   return new Uint8Array(await (await file).arrayBuffer());
 }
+
+/** A failed deletion is ignored, because the system clears temporary files. */
+export function runAndDeleteTemporaryFile<T>(
+  fileStore: FileStore,
+  uri: string,
+  operation: () => Promise<T>,
+): Promise<T> {
+  return operation().finally(() => fileStore.deleteTemporaryFile(uri).catch(() => undefined));
+}

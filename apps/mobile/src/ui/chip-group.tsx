@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { AppText } from './app-text';
-import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+import { DISABLED_OPACITY, MAX_LABEL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 import { Touchable } from './touchable';
 
 interface ChipGroupProps<T> {
@@ -12,6 +12,7 @@ interface ChipGroupProps<T> {
   onChange: (value: T) => void;
   /** Scrolls in one row that extends into the screen's padding, instead of wrapping. */
   isScrollable?: boolean;
+  isDisabled?: boolean;
 }
 
 /** A single choice among a few options. */
@@ -21,6 +22,7 @@ export function ChipGroup<T extends string | number>({
   value,
   onChange,
   isScrollable,
+  isDisabled,
 }: ChipGroupProps<T>): ReactNode {
   const colors = useColors();
   const group = (
@@ -36,15 +38,16 @@ export function ChipGroup<T extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
+            disabled={isDisabled}
             onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
+            style={[styles.touchTarget, isDisabled && !isSelected && { opacity: DISABLED_OPACITY }]}
           >
             <View style={[styles.chip, { backgroundColor: colors[isSelected ? 'accent' : 'surfaceMuted'] }]}>
               <AppText
                 variant="secondary"
                 isBold
                 color={isSelected ? 'onAccent' : 'text'}
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
               >
                 {option.label}
               </AppText>

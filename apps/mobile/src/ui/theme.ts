@@ -52,7 +52,9 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { field: 12, card: 16, sheet: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
 export const MAX_CONTENT_WIDTH = 720;
-/** Limits the system text size in headers and controls, which would otherwise leave no room for the content. */
+/** Limits the system text size in buttons and fields, because iOS goes beyond 300%. */
+export const MAX_LABEL_FONT_SCALE = 2;
+/** Limits it in bars and fixed-size controls, which would otherwise leave no room for the content. */
 export const MAX_CONTROL_FONT_SCALE = 1.4;
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;

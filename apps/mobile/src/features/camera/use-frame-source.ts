@@ -1,5 +1,6 @@
 import { useRef } from 'react';
 import { useDependencies } from '../../platform/app-dependencies';
+import { runAndDeleteTemporaryFile } from '../../platform/file-store';
 import { pickImages } from '../capture/pick-images';
 import { prepareImage, type PreparedImage } from '../capture/prepare-image';
 import type { PhotoCamera } from '../capture/use-photo-camera';
@@ -13,14 +14,16 @@ export function useFrameSource({
 }: PhotoCamera): (trigger: CaptureTrigger) => Promise<PreparedImage | undefined> {
   const { fileStore } = useDependencies();
   const pendingPhotoRef = useRef<Promise<PreparedImage>>(undefined);
+  const prepareFrame = (uri: string): Promise<PreparedImage> =>
+    runAndDeleteTemporaryFile(fileStore, uri, () => prepareImage(fileStore, uri, FRAME_OPTIONS));
   return async (trigger) => {
     if (trigger === 'gallery') {
       const [uri] = await pickImages(1);
-      return uri ? prepareImage(fileStore, uri, FRAME_OPTIONS) : undefined;
+      return uri ? prepareFrame(uri) : undefined;
     }
     // A shutter press during an automatic capture shares its photo, because the camera takes one at a time.
     pendingPhotoRef.current ??= takePhoto({ isSilent: trigger === 'auto' })
-      .then((uri) => prepareImage(fileStore, uri, FRAME_OPTIONS))
+      .then(prepareFrame)
       .finally(() => (pendingPhotoRef.current = undefined));
     return pendingPhotoRef.current;
   };

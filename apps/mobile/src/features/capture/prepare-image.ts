@@ -1,5 +1,5 @@
 import { ImageManipulator, SaveFormat, type ImageResult } from 'expo-image-manipulator';
-import { readBytes, type FileStore } from '../../platform/file-store';
+import { readBytes, runAndDeleteTemporaryFile, type FileStore } from '../../platform/file-store';
 import { flattenToJpeg } from './flatten-to-jpeg';
 
 export interface PreparedImage {
@@ -33,18 +33,14 @@ async function saveResizedImage(
   }
 }
 
-/** Converts the temporary image at `uri` to an upright JPEG without metadata, and deletes `uri`, also on failure. */
+/** Converts the temporary image at `uri` to an upright JPEG without metadata. The caller deletes `uri`. */
 export async function prepareImage(fileStore: FileStore, uri: string, options: JpegOptions): Promise<PreparedImage> {
-  const temporaryUris = [uri];
-  try {
-    // The manipulator's JPEG encoder turns transparent pixels black, which would hide black text.
-    const mayHaveAlpha = /png|webp|gif/.test((await fileStore.openTemporaryFile(uri)).type);
-    const format = mayHaveAlpha ? SaveFormat.PNG : SaveFormat.JPEG;
-    const { uri: resizedUri, base64 = '', width, height } = await saveResizedImage(uri, format, options);
-    temporaryUris.push(resizedUri);
-    const bytes = await readBytes(fileStore.openTemporaryFile(resizedUri));
-    return { width, height, ...(mayHaveAlpha ? flattenToJpeg(bytes, options.quality) : { bytes, base64 }) };
-  } finally {
-    await Promise.allSettled(temporaryUris.map((temporaryUri) => fileStore.deleteTemporaryFile(temporaryUri)));
-  }
+  // The manipulator's JPEG encoder turns transparent pixels black, which would hide black text.
+  const mayHaveAlpha = /png|webp|gif/.test((await fileStore.openTemporaryFile(uri)).type);
+  const format = mayHaveAlpha ? SaveFormat.PNG : SaveFormat.JPEG;
+  const { uri: resizedUri, base64 = '', width, height } = await saveResizedImage(uri, format, options);
+  const bytes = await runAndDeleteTemporaryFile(fileStore, resizedUri, () =>
+    readBytes(fileStore.openTemporaryFile(resizedUri)),
+  );
+  return { width, height, ...(mayHaveAlpha ? flattenToJpeg(bytes, options.quality) : { bytes, base64 }) };
 }

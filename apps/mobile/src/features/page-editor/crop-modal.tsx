@@ -14,7 +14,7 @@ import { FIXED_COLORS, SPACING } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import { CropCanvas } from './crop-canvas';
 import { MeasuredView } from './measured-view';
-import { decodePhoto, findPageCorners } from './render-page';
+import { findPageCorners } from './render-page';
 import { SkiaScope } from './skia-images';
 import { ToolRow } from './tool-row';
 
@@ -29,7 +29,7 @@ export function CropModal({ page, onApply, onClose }: CropModalProps): ReactNode
   const [corners, setCorners] = useState<CornerPoints>(() => JSON.parse(page.corners));
   const detection = useStorageMutation([], async ({ fileStore }) => {
     const photo = await readBytes(fileStore.openFile(page.photoPath));
-    const detectedCorners = await SkiaScope.run((scope) => findPageCorners(scope, decodePhoto(scope, photo)));
+    const detectedCorners = await SkiaScope.run((scope) => findPageCorners(scope, scope.decodeImage(photo)));
     if (detectedCorners) setCorners(detectedCorners);
     else showToast(t('pageEditor.noEdgesFound'));
   });

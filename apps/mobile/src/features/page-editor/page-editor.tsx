@@ -88,6 +88,7 @@ export function PageEditor({
       <View style={[styles.controls, !footer && styles.lastControls]}>
         <ChipGroup
           isScrollable
+          isDisabled={isBusy}
           label={t('pageEditor.filter')}
           options={COLOR_FILTERS.map((value) => ({ value, label: t(`pageEditor.filters.${value}`) }))}
           value={(adjustment.isPending && adjustment.variables[1].colorFilter) || page?.colorFilter}

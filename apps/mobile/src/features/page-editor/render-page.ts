@@ -1,4 +1,11 @@
-import { BlendMode, ImageFormat, Skia, type SkImage } from '@shopify/react-native-skia';
+import {
+  BlendMode,
+  ImageFormat,
+  Skia,
+  type SkColorFilter,
+  type SkImage,
+  type SkShader,
+} from '@shopify/react-native-skia';
 import type { CornerPoints } from '@translator-scanner/contracts';
 import type { Size } from '../../domain/overlay/geometry';
 import { DETECTION_LONG_EDGE, detectPageCorners } from '../../domain/pages/detection/detect-page-corners';
@@ -8,6 +15,8 @@ import { computePageSize, rotateCorners, scaleCorners, scaleToLongEdge } from '.
 import { getImageSize, readPixels, type SkiaScope } from './skia-images';
 
 const THUMBNAIL_LONG_EDGE = 576;
+/** Skia ignores mipmaps under perspective, so a preview needs a source of about its own size. */
+export const REDUCED_PHOTO_LONG_EDGE = 1.5 * THUMBNAIL_LONG_EDGE;
 const JPEG_QUALITY = 80;
 const LUMINANCE_WEIGHTS = [0.3, 0.59, 0.11];
 
@@ -28,55 +37,65 @@ const LEVELS_MATRICES = {
   blackAndWhite: createLevelsMatrix(0.5, 0.84, true),
 };
 
-interface DecodedPhoto {
-  image: SkImage;
-  /** The source for detection and the thumbnail: each use of `image` is slow, and Skia ignores mipmaps under perspective. */
-  reducedImage: SkImage;
+interface PageFilter {
+  shadowMap: SkImage;
+  levels: SkColorFilter;
 }
 
-export function decodePhoto(scope: SkiaScope, bytes: Uint8Array): DecodedPhoto {
-  const image = scope.decodeImage(bytes);
-  return { image, reducedImage: scope.resizeImage(image, 1.5 * THUMBNAIL_LONG_EDGE) };
+export interface PagePreview {
+  jpeg: Uint8Array;
+  /** Applies to the page at any size. Undefined for the original colors. */
+  filter: PageFilter | undefined;
 }
 
-export function findPageCorners(scope: SkiaScope, photo: DecodedPhoto): CornerPoints | undefined {
-  const image = readPixels(scope.resizeImage(photo.reducedImage, DETECTION_LONG_EDGE));
+/** The corners are in the pixels of `photo`. */
+export function findPageCorners(scope: SkiaScope, photo: SkImage): CornerPoints | undefined {
+  const image = readPixels(scope.resizeImage(photo, DETECTION_LONG_EDGE));
   const corners = detectPageCorners(image);
-  return corners && scaleCorners(corners, image, getImageSize(photo.image));
+  return corners && scaleCorners(corners, image, getImageSize(photo));
 }
 
-/** Flattens and filters `photo`. `showThumbnail` receives a preview before the slower full-size image is rendered. */
+function renderFilteredImage(scope: SkiaScope, shader: SkShader, size: Size, filter?: PageFilter): Promise<SkImage> {
+  if (!filter) return scope.renderShaderInStrips(shader, size, null);
+  const shadowShader = scope.createWarpShader(filter.shadowMap, size);
+  const blendShader = scope.addResource(Skia.Shader.MakeBlend(BlendMode.ColorDodge, shader, shadowShader));
+  return scope.renderShaderInStrips(blendShader, size, filter.levels);
+}
+
+function encodeJpeg(image: SkImage): Uint8Array {
+  return image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
+}
+
+/** `corners` are in the pixels of `reducedPhoto`, whose long edge is at most `REDUCED_PHOTO_LONG_EDGE`. */
+export async function renderPreview(
+  scope: SkiaScope,
+  reducedPhoto: SkImage,
+  { corners, rotation, colorFilter }: PageAdjustments,
+): Promise<PagePreview> {
+  const rotatedCorners = rotateCorners(corners, rotation);
+  const size = scaleToLongEdge(computePageSize(rotatedCorners, getImageSize(reducedPhoto)), THUMBNAIL_LONG_EDGE);
+  const image = scope.renderShader(scope.createWarpShader(reducedPhoto, size, rotatedCorners), size);
+  if (colorFilter === 'original') return { jpeg: encodeJpeg(image), filter: undefined };
+  const filter = {
+    shadowMap: scope.createImage(computeShadowMap(readPixels(image))),
+    levels: scope.addResource(Skia.ColorFilter.MakeMatrix(LEVELS_MATRICES[colorFilter])),
+  };
+  return {
+    jpeg: encodeJpeg(await renderFilteredImage(scope, scope.createWarpShader(image, size), size, filter)),
+    filter,
+  };
+}
+
+/** Flattens `photo` at full size, with the filter of its preview. */
 export async function renderPage(
   scope: SkiaScope,
-  photo: DecodedPhoto,
+  photo: SkImage,
   adjustments: PageAdjustments,
-  showThumbnail: (jpeg: Uint8Array) => Promise<void>,
+  { filter }: PagePreview,
 ): Promise<RenderedPage> {
-  const photoSize = getImageSize(photo.image);
   const corners = rotateCorners(adjustments.corners, adjustments.rotation);
-  const pageSize = computePageSize(corners, photoSize);
-  const thumbnailSize = scaleToLongEdge(pageSize, THUMBNAIL_LONG_EDGE);
-  const reducedCorners = scaleCorners(corners, photoSize, getImageSize(photo.reducedImage));
-  const thumbnailImage = scope.renderShader(
-    scope.createWarpShader(photo.reducedImage, thumbnailSize, reducedCorners),
-    thumbnailSize,
-  );
-
-  const filter = adjustments.colorFilter !== 'original' && {
-    shadowMap: scope.createImage(computeShadowMap(readPixels(thumbnailImage))),
-    levels: scope.addResource(Skia.ColorFilter.MakeMatrix(LEVELS_MATRICES[adjustments.colorFilter])),
-  };
-  const renderJpeg = async (source: SkImage, size: Size, sourceCorners?: CornerPoints): Promise<Uint8Array> => {
-    const warpShader = scope.createWarpShader(source, size, sourceCorners);
-    const shader = filter
-      ? scope.addResource(
-          Skia.Shader.MakeBlend(BlendMode.ColorDodge, warpShader, scope.createWarpShader(filter.shadowMap, size)),
-        )
-      : warpShader;
-    const image = await scope.renderShaderInStrips(shader, size, filter ? filter.levels : null);
-    return image.encodeToBytes(ImageFormat.JPEG, JPEG_QUALITY);
-  };
-  const thumbnail = await renderJpeg(thumbnailImage, thumbnailSize);
-  await showThumbnail(thumbnail);
-  return { ...adjustments, ...pageSize, thumbnail, image: await renderJpeg(photo.image, pageSize, corners) };
+  const size = computePageSize(corners, getImageSize(photo));
+  const image = await renderFilteredImage(scope, scope.createWarpShader(photo, size, corners), size, filter);
+  const thumbnail = encodeJpeg(scope.resizeImage(image, THUMBNAIL_LONG_EDGE));
+  return { ...adjustments, ...size, thumbnail, image: encodeJpeg(image) };
 }

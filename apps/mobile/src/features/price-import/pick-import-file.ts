@@ -1,5 +1,5 @@
 import { assertFileSize } from '../../domain/price-import/import-file-error';
-import type { FileStore } from '../../platform/file-store';
+import { runAndDeleteTemporaryFile, type FileStore } from '../../platform/file-store';
 import { runAndClose } from '../../platform/run-and-close';
 import { pickDocument } from '../capture/pick-document';
 
@@ -14,12 +14,10 @@ export interface ImportFile {
 export async function pickImportFile(fileStore: FileStore): Promise<ImportFile | undefined> {
   const asset = await pickDocument();
   if (!asset) return undefined;
-  try {
-    return await runAndClose(fileStore.openTemporaryReader(asset.uri), async (reader) => {
+  return runAndDeleteTemporaryFile(fileStore, asset.uri, () =>
+    runAndClose(fileStore.openTemporaryReader(asset.uri), async (reader) => {
       assertFileSize(reader.size);
       return { id: Date.now(), name: asset.name, bytes: await reader.readRange(0, reader.size) };
-    });
-  } finally {
-    await fileStore.deleteTemporaryFile(asset.uri).catch(() => undefined);
-  }
+    }),
+  );
 }
