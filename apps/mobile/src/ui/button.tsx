@@ -2,7 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './app-text';
-import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors, type ColorName } from './theme';
+import { MAX_LABEL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
 const VARIANTS = {
@@ -54,7 +54,7 @@ export function Button({
       ) : (
         Icon && <Icon size={20} color={colors[foreground]} style={styles.icon} />
       )}
-      <AppText isBold isCentered color={foreground} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE} style={styles.label}>
+      <AppText isBold isCentered color={foreground} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -3,9 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from './app-text';
+import { HeaderBar } from './header-bar';
 import { IconButton } from './icon-button';
-import { MAX_CONTROL_FONT_SCALE, SPACING, useColors } from './theme';
+import { useColors } from './theme';
 import { ToastHost } from './toast';
 
 interface FullScreenModalProps {
@@ -25,20 +25,11 @@ export function FullScreenModal({ title, onClose, headerActions, children }: Ful
       <View
         style={[styles.fill, { backgroundColor: colors.surface, paddingTop: insets.top, paddingBottom: insets.bottom }]}
       >
-        <View style={styles.header}>
-          <IconButton icon={X} label={t('common.close')} color="text" onPress={onClose} />
-          <AppText
-            role="heading"
-            isBold
-            color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={styles.fill}
-          >
-            {title}
-          </AppText>
-          {headerActions}
-        </View>
+        <HeaderBar
+          title={title}
+          navigationButton={<IconButton icon={X} label={t('common.close')} color="text" onPress={onClose} />}
+          actions={headerActions}
+        />
         {children}
       </View>
       <ToastHost />
@@ -48,5 +39,4 @@ export function FullScreenModal({ title, onClose, headerActions, children }: Ful
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
 });

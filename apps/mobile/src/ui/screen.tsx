@@ -4,10 +4,10 @@ import type { ComponentRef, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from './app-text';
+import { HeaderBar } from './header-bar';
 import { IconButton } from './icon-button';
 import { getMirrorStyle } from './layout-direction';
-import { MAX_CONTENT_WIDTH, MAX_CONTROL_FONT_SCALE, SPACING, useColors } from './theme';
+import { MAX_CONTENT_WIDTH, SPACING, useColors } from './theme';
 
 interface ScreenProps {
   title: string;
@@ -51,27 +51,22 @@ export function Screen({
       ]}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.column}>
-        <View style={[styles.header, isTab && styles.tabHeader]}>
-          {!isTab && (
-            <IconButton
-              icon={ArrowLeft}
-              label={t('common.back')}
-              color="text"
-              onPress={navigateBack}
-              style={getMirrorStyle()}
-            />
-          )}
-          <AppText
-            role="heading"
-            variant={isTab ? 'title' : 'heading'}
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-            style={styles.fill}
-          >
-            {title}
-          </AppText>
-          {headerActions}
-        </View>
+        <HeaderBar
+          title={title}
+          isLarge={isTab}
+          navigationButton={
+            !isTab && (
+              <IconButton
+                icon={ArrowLeft}
+                label={t('common.back')}
+                color="text"
+                onPress={navigateBack}
+                style={getMirrorStyle()}
+              />
+            )
+          }
+          actions={headerActions}
+        />
         {toolbar ? <View style={styles.toolbar}>{toolbar}</View> : null}
         {isScrollable ? (
           <ScrollView
@@ -94,8 +89,6 @@ export function Screen({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   column: { flex: 1, width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
-  header: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
-  tabHeader: { minHeight: 68, paddingStart: SPACING.lg, paddingTop: SPACING.sm },
   toolbar: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm, gap: SPACING.sm },
   content: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.md },
   footer: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md, gap: SPACING.sm },

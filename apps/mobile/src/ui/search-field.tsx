@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
 import { PlainTextInput } from './text-field';
-import { MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
+import { MAX_LABEL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors } from './theme';
 
 const MAX_QUERY_LENGTH = 200;
 
 interface SearchFieldProps {
+  /** The accessible name, which would not fit as a placeholder at large text sizes. */
   label: string;
   value: string;
   onChangeText: (value: string) => void;
@@ -23,14 +24,14 @@ export function SearchField({ label, value, onChangeText }: SearchFieldProps): R
       <Search size={20} color={colors.textSecondary} />
       <PlainTextInput
         aria-label={label}
-        placeholder={label}
+        placeholder={t('common.search')}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_QUERY_LENGTH}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

@@ -4,17 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { AppText } from './app-text';
+import { HeaderBar } from './header-bar';
 import { IconButton } from './icon-button';
-import {
-  ANIMATION_DURATION_MS,
-  FIXED_COLORS,
-  MAX_CONTENT_WIDTH,
-  MAX_CONTROL_FONT_SCALE,
-  RADIUS,
-  SPACING,
-  useColors,
-} from './theme';
+import { ANIMATION_DURATION_MS, FIXED_COLORS, MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from './theme';
 import { ToastHost } from './toast';
 
 const ENTRY_OFFSET = 48;
@@ -65,18 +57,11 @@ export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetP
         >
           <View {...panHandlers}>
             <View style={[styles.grabber, { backgroundColor: colors.border }]} />
-            <View style={styles.header}>
-              <AppText
-                role="heading"
-                variant="heading"
-                numberOfLines={3}
-                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
-                style={styles.fill}
-              >
-                {title}
-              </AppText>
-              <IconButton icon={X} label={t('common.close')} color="textSecondary" onPress={onClose} />
-            </View>
+            <HeaderBar
+              title={title}
+              actions={<IconButton icon={X} label={t('common.close')} color="textSecondary" onPress={onClose} />}
+              style={styles.header}
+            />
           </View>
           {isFullHeight ? (
             children
@@ -105,13 +90,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.sheet,
   },
   grabber: { alignSelf: 'center', width: 40, height: 5, marginTop: SPACING.sm, borderRadius: RADIUS.pill },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingStart: SPACING.lg,
-    paddingEnd: SPACING.xs,
-    paddingBottom: SPACING.xs,
-  },
+  header: { minHeight: 0, paddingTop: 0 },
   content: { padding: SPACING.lg, paddingTop: SPACING.xs, gap: SPACING.md },
   footer: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.sm },
 });
