@@ -24,8 +24,8 @@ const T5_SMALL_FILES = {
   },
 };
 
-/** The model's matrices are so small that synchronizing more threads costs more than it saves. */
-const MAX_THREAD_COUNT = 2;
+/** The size of libuv's thread pool, on which the binding runs. */
+const MAX_THREAD_COUNT = 4;
 
 export async function loadSmallTranslationEngine(context: EngineContext): Promise<TranslationEngine> {
   const { configuration, modelStore, signal, updateStatus } = context;

@@ -29,20 +29,23 @@ function discardProcessOutput(): void {
 
 export async function createWorker({ modelPath, threadCount }: T5WorkerOptions): Promise<T5Worker> {
   discardProcessOutput();
-  const context = await loadModel({
+  // The matrices are too small to divide among threads, so each thread translates its own segment.
+  const contextOptions = {
     model: modelPath,
     n_ctx: CONTEXT_SIZE,
     n_batch: CONTEXT_SIZE,
     n_ubatch: CONTEXT_SIZE,
     n_parallel: 1,
-    n_threads: threadCount,
+    n_threads: 1,
     n_gpu_layers: 0,
     ctx_shift: false,
-  });
-  const queue = new PQueue({ concurrency: 1 });
+  };
+  const idleContexts = await Array.fromAsync({ length: threadCount }, () => loadModel(contextOptions));
+  const queue = new PQueue({ concurrency: threadCount });
 
   async function generateText(request: SegmentRequest, signal: AbortSignal): Promise<SegmentResult> {
     signal.throwIfAborted();
+    const context = idleContexts.pop()!;
     const maxTokenCount = Math.min(CONTEXT_SIZE - 2, 32 + request.text.length);
     const stopCompletion = (): void => context.stopCompletion();
     // The binding would otherwise reuse decoder state that belongs to the previous encoder input.
@@ -61,6 +64,7 @@ export async function createWorker({ modelPath, threadCount }: T5WorkerOptions):
       };
     } finally {
       signal.removeEventListener('abort', stopCompletion);
+      idleContexts.push(context);
     }
   }
 
