@@ -24,7 +24,8 @@ export function PagedList<Row extends { id: string }>({
   const colors = useColors();
   const rows = query.data;
   if (query.isError) return <LoadErrorView onRetry={() => void query.refetch()} />;
-  if (!rows) return <LoadingView />;
+  // An empty list is refetched after a write, which has usually filled it.
+  if (!rows || (rows.length === 0 && query.isRefetching && !query.isPlaceholderData)) return <LoadingView />;
   if (rows.length === 0) return emptyView;
   const isGrid = columnCount > 1;
   return (

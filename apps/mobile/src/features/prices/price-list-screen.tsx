@@ -45,7 +45,8 @@ export function PriceListScreen(): ReactNode {
   const { data: itemCount = 0 } = useStorageQuery(['priceItems'], ['priceItemCount'], countPriceItems);
   const [openDialog, setOpenDialog] = useState<'export' | 'deleteAll'>();
   const deleteMutation = useStorageMutation(['priceItems', 'scanEvents'], deleteAllPriceItems);
-  const hasItems = itemCount > 0;
+  // The rows arrive before the count, and would move down when the toolbar followed them.
+  const hasItems = itemCount > 0 || Boolean(items.data?.length);
   const countValues = { count: itemCount, formattedCount: formatNumber(itemCount) };
   const addAction = { label: t('prices.addItem'), icon: Plus, onPress: () => openNewPriceItem() };
   const openImport = (): void => router.push('/prices/import');
@@ -56,7 +57,7 @@ export function PriceListScreen(): ReactNode {
       title={t('prices.title')}
       isScrollable={false}
       headerActions={
-        hasItems && (
+        itemCount > 0 && (
           <>
             <AppText variant="secondary" color="textSecondary" maxFontSizeMultiplier={1.2}>
               {t('prices.itemCount', countValues)}
