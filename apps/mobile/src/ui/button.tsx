@@ -2,7 +2,8 @@ import type { LucideIcon } from 'lucide-react-native';
 import { Children, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './app-text';
-import { MAX_LABEL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING, useColors, type ColorName } from './theme';
+import { useMaxButtonFontScale } from './fixed-bar';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, useColors, type ColorName } from './theme';
 import { Touchable } from './touchable';
 
 const VARIANTS = {
@@ -35,6 +36,7 @@ export function Button({
   style,
 }: ButtonProps): ReactNode {
   const colors = useColors();
+  const maxFontScale = useMaxButtonFontScale();
   const { background } = VARIANTS[variant];
   const foreground = isDisabled ? 'textSecondary' : VARIANTS[variant].foreground;
   return (
@@ -54,7 +56,7 @@ export function Button({
       ) : (
         Icon && <Icon size={20} color={colors[foreground]} style={styles.icon} />
       )}
-      <AppText isBold isCentered color={foreground} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE} style={styles.label}>
+      <AppText isBold isCentered color={foreground} maxFontSizeMultiplier={maxFontScale} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { AppText } from './app-text';
-import { MAX_CONTROL_FONT_SCALE, SPACING } from './theme';
+import { FixedBar } from './fixed-bar';
+import { HEADER_HEIGHT, MAX_CONTROL_FONT_SCALE, SPACING } from './theme';
 
 interface HeaderBarProps {
   title: string;
@@ -14,7 +15,7 @@ interface HeaderBarProps {
 
 export function HeaderBar({ title, isLarge, navigationButton, actions, style }: HeaderBarProps): ReactNode {
   return (
-    <View style={[styles.bar, !navigationButton && styles.titleInset, isLarge && styles.largeBar, style]}>
+    <FixedBar style={[styles.bar, !navigationButton && styles.titleInset, isLarge && styles.largeBar, style]}>
       {navigationButton}
       <AppText
         role="heading"
@@ -26,13 +27,13 @@ export function HeaderBar({ title, isLarge, navigationButton, actions, style }: 
         {title}
       </AppText>
       {actions}
-    </View>
+    </FixedBar>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: 60, flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
-  largeBar: { minHeight: 68, paddingTop: SPACING.sm },
+  bar: { minHeight: HEADER_HEIGHT, flexDirection: 'row', alignItems: 'center', padding: SPACING.xs },
+  largeBar: { minHeight: HEADER_HEIGHT + SPACING.sm, paddingTop: SPACING.sm },
   titleInset: { paddingStart: SPACING.lg },
   title: { flex: 1 },
 });

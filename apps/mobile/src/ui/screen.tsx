@@ -4,6 +4,7 @@ import type { ComponentRef, ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FixedBar } from './fixed-bar';
 import { HeaderBar } from './header-bar';
 import { IconButton } from './icon-button';
 import { getMirrorStyle } from './layout-direction';
@@ -80,7 +81,7 @@ export function Screen({
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? <FixedBar style={styles.footer}>{footer}</FixedBar> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { KeyboardAvoidingView, Modal, PanResponder, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FixedBar } from './fixed-bar';
 import { HeaderBar } from './header-bar';
 import { IconButton } from './icon-button';
 import { ANIMATION_DURATION_MS, FIXED_COLORS, MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from './theme';
@@ -70,7 +71,7 @@ export function Sheet({ title, onClose, children, footer, isFullHeight }: SheetP
               {children}
             </ScrollView>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <FixedBar style={styles.footer}>{footer}</FixedBar> : null}
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost />

@@ -51,6 +51,7 @@ export const FIXED_COLORS = {
 export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
 export const RADIUS = { field: 12, card: 16, sheet: 24, pill: 999 } as const;
 export const MIN_TOUCH_SIZE = 48;
+export const HEADER_HEIGHT = 60;
 export const MAX_CONTENT_WIDTH = 720;
 /** Limits the system text size in buttons and fields, because iOS goes beyond 300%. */
 export const MAX_LABEL_FONT_SCALE = 2;

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
 import { AppText } from './app-text';
-import { RADIUS, SPACING, useColors } from './theme';
+import { HEADER_HEIGHT, RADIUS, SPACING, useColors } from './theme';
 
 const MIN_DURATION_MS = 2000;
 const DURATION_PER_CHARACTER_MS = 70;
@@ -32,9 +32,9 @@ export function ToastHost(): ReactNode {
     return () => useToastStore.setState(({ hostIds }) => ({ hostIds: hostIds.filter((id) => id !== hostId) }));
   }, [hostId]);
   if (!message) return null;
-  // The top edge is the one position that neither the keyboard nor a primary button occupies.
+  // Below the header, it is clear of the title, the keyboard and the primary button.
   return (
-    <View style={[styles.host, { top: insets.top + SPACING.md }]}>
+    <View style={[styles.host, { top: insets.top + HEADER_HEIGHT }]}>
       <View role="status" style={[styles.toast, { backgroundColor: colors.text }]}>
         <AppText variant="secondary" color="background" isBold isCentered>
           {message}

@@ -6,6 +6,7 @@ import { collectWarnings, joinTranslations, type FrameReading } from '../../doma
 import { countOrderItems } from '../../domain/menu-order';
 import { formatNumber } from '../../i18n/formatting';
 import { Button, ButtonRow } from '../../ui/button';
+import { FixedBar } from '../../ui/fixed-bar';
 import { Divider } from '../../ui/card';
 import { MAX_CONTENT_WIDTH, RADIUS, SPACING, useColors } from '../../ui/theme';
 import { ResultActions } from '../translation/result-actions';
@@ -80,7 +81,7 @@ export function ResultSheet({
           />
         )}
       />
-      <View style={[styles.footer, { borderColor: colors.border }]}>
+      <FixedBar style={[styles.footer, { borderColor: colors.border }]}>
         {menu.order.size > 0 ? (
           <ButtonRow>
             <Button
@@ -98,7 +99,7 @@ export function ResultSheet({
             {saveButton}
           </View>
         )}
-      </View>
+      </FixedBar>
       {isOrderOpen && <OrderCard reading={reading} menu={menu} onClose={() => setIsOrderOpen(false)} />}
     </View>
   );

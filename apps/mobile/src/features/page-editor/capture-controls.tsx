@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Page } from '../../database/page-repository';
 import { AppText } from '../../ui/app-text';
 import { Button } from '../../ui/button';
+import { FixedBar } from '../../ui/fixed-bar';
 import { IconButton } from '../../ui/icon-button';
 import { StoredImage } from '../../ui/stored-image';
 import { FIXED_COLORS, MAX_CONTROL_FONT_SCALE, MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../ui/theme';
@@ -29,7 +30,9 @@ export function CaptureControls({ title, lastPage, isBusy, ...props }: CaptureCo
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.overlay, { paddingTop: insets.top + SPACING.md, paddingBottom: insets.bottom + SPACING.xl }]}>
+    <FixedBar
+      style={[styles.overlay, { paddingTop: insets.top + SPACING.md, paddingBottom: insets.bottom + SPACING.xl }]}
+    >
       <View style={styles.row}>
         <IconButton variant="scrim" icon={X} label={t('common.close')} onPress={props.onClose} />
         <View style={styles.title}>
@@ -92,7 +95,7 @@ export function CaptureControls({ title, lastPage, isBusy, ...props }: CaptureCo
           )}
         </View>
       </View>
-    </View>
+    </FixedBar>
   );
 }
 
