@@ -101,7 +101,10 @@ test('gallery import skips a damaged file and stops at 20 pages', async ({ page 
   await choosePagePhotos(page, [Buffer.from('not an image'), photo]);
   await expect(getVisibleText(page, '1 photo couldn’t be opened and wasn’t added.')).toBeVisible();
   await getButton(page, 'Add page').click();
-  await choosePagePhotos(page, Array(20).fill(photo));
+  await Promise.all([
+    choosePagePhotos(page, Array(20).fill(photo)),
+    expect(getVisibleText(page, /^Page 1?\d of 20$/)).toBeVisible(),
+  ]);
   await expect(getVisibleText(page, /so some photos weren’t added/)).toBeVisible();
   await expect(getVisibleText(page, 'Page 20 of 20')).toBeVisible();
   await expect(getButton(page, 'Add page')).toBeDisabled();

@@ -49,7 +49,7 @@ test('the import preview asks for the encoding, the separator and conflicting pr
     'EAN;Name;Preis\n4006381333931;Pen;2\n4.00638E+12;Tinte;3\nRAD-1;Fahrräder;1.234\nK-1;Käse;4\nK-1;Käse;5\nTEA-500;;6';
   await chooseImportFile(page, Buffer.from(csv, 'latin1'));
   await expect(page.getByRole('alert')).toContainText('text encoding');
-  await getButton(page, /^Text encoding/).click();
+  await getButton(page, 'Choose the encoding').click();
   await page.getByRole('radio', { name: 'Western European (Windows-1252) Fahrräder Käse' }).click();
   await expect(page.getByRole('alert')).toContainText('“1.234” in row 4 can be read in two ways');
   await page.getByRole('radio', { name: 'Thousands' }).click();

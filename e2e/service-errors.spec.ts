@@ -25,6 +25,22 @@ test('each failure shows its message, and Retry recovers', async ({ page }) => {
   await expect(getResultCard(page)).toContainText('Bonjour');
 });
 
+test('a request that lost the connection stops asking for internet once it is back', async ({ page, context }) => {
+  await openFrenchTranslator(page);
+  const interception = Promise.withResolvers();
+  await page.route('**/api/translate', interception.resolve, { times: 1 });
+  await submitText(page, 'Good morning');
+  const route = await interception.promise;
+  await context.setOffline(true);
+  await page.waitForFunction(() => !navigator.onLine);
+  await route.abort();
+  await expect(page.getByRole('alert')).toContainText('Needs internet');
+  await context.setOffline(false);
+  await expect(page.getByRole('alert')).toContainText('You’re back online now.');
+  await getButton(page, 'Retry').click();
+  await expect(getResultCard(page)).toContainText('Bonjour');
+});
+
 test('a request times out after 20 s with Retry', async ({ page }) => {
   await page.clock.install();
   await openFrenchTranslator(page);

@@ -23,7 +23,7 @@ import { usePageCapture } from './use-page-capture';
 export function CaptureScreen(): ReactNode {
   const { t } = useTranslation();
   const parameters = useLocalSearchParams<{ documentId?: string; retakePageId?: string }>();
-  const { pages, view, setView, previewUri, isBusy, addPhotos } = usePageCapture(parameters);
+  const { pages, view, setView, scanPreview, isBusy, addPhotos } = usePageCapture(parameters);
   const camera = usePhotoCamera();
   const [isTorchOn, setIsTorchOn] = useState(false);
 
@@ -107,7 +107,7 @@ export function CaptureScreen(): ReactNode {
           <PageEditor
             pages={pages}
             pageIndex={view.pageIndex}
-            scanPreviewUri={previewUri}
+            scanPreview={scanPreview}
             onSelectPage={reviewPage}
             onRetake={(page) => setView({ name: 'camera', retakePageId: page.id })}
             footer={reviewFooter}

@@ -21,6 +21,7 @@ import { DeletePageDialog } from './delete-page-dialog';
 import { PageImage } from './page-image';
 import { useReloadPages } from './page-queries';
 import { ToolRow } from './tool-row';
+import type { ScanPreview } from './use-page-capture';
 import { usePageRenderer } from './use-page-renderer';
 
 interface PageEditorProps {
@@ -29,8 +30,7 @@ interface PageEditorProps {
   pageIndex: number;
   onSelectPage: (pageIndex: number) => void;
   onRetake: (page: Page) => void;
-  /** The preview of a photo that is being stored. */
-  scanPreviewUri?: string;
+  scanPreview?: ScanPreview;
   footer?: ReactNode;
 }
 
@@ -40,7 +40,7 @@ export function PageEditor({
   pageIndex,
   onSelectPage,
   onRetake,
-  scanPreviewUri,
+  scanPreview,
   footer,
 }: PageEditorProps): ReactNode {
   const { t } = useTranslation();
@@ -60,7 +60,7 @@ export function PageEditor({
   );
 
   const page = pages[pageIndex];
-  const isBusy = adjustment.isPending || scanPreviewUri !== undefined;
+  const isBusy = adjustment.isPending || scanPreview !== undefined;
   const applyChanges = (changes: Partial<PageAdjustments>): void => {
     if (page && !isBusy) adjustment.mutate([page, changes]);
   };
@@ -79,12 +79,12 @@ export function PageEditor({
   ));
   return (
     <Screen
-      title={t('pageEditor.position', { number: pageIndex + 1, total: Math.max(pages.length, pageIndex + 1) })}
+      title={t('pageEditor.position', { number: pageIndex + 1, total: scanPreview?.finalPageCount ?? pages.length })}
       isScrollable={false}
       headerActions={pages.length > 1 && pagerButtons}
       footer={footer}
     >
-      <PageImage page={page} previewUri={scanPreviewUri ?? renderer.previewUri} isBusy={isBusy} />
+      <PageImage page={page} previewUri={scanPreview?.uri ?? renderer.previewUri} isBusy={isBusy} />
       <View style={[styles.controls, !footer && styles.lastControls]}>
         <ChipGroup
           isScrollable

@@ -13,11 +13,18 @@ import { usePageRenderer } from './use-page-renderer';
 type PhotoSource = (maxCount: number) => Promise<string[]>;
 type CaptureView = { name: 'camera'; retakePageId?: string } | { name: 'review'; pageIndex: number };
 
+/** A photo that is being stored. */
+export interface ScanPreview {
+  uri: string;
+  /** Includes the chosen photos that follow it. */
+  finalPageCount: number;
+}
+
 interface PageCapture {
   pages: Page[];
   view: CaptureView;
   setView: (view: CaptureView) => void;
-  previewUri: string | undefined;
+  scanPreview: ScanPreview | undefined;
   isBusy: boolean;
   addPhotos: (source: PhotoSource) => void;
 }
@@ -31,7 +38,7 @@ export function usePageCapture(parameters: { documentId?: string; retakePageId?:
   const reloadPages = useReloadPages();
   const [documentId, setDocumentId] = useState(parameters.documentId);
   const [view, setView] = useState<CaptureView>({ name: 'camera', retakePageId: parameters.retakePageId });
-  const [previewIndex, setPreviewIndex] = useState(0);
+  const [scanPosition, setScanPosition] = useState({ pageIndex: 0, finalPageCount: 0 });
   const isClosedRef = useRef(false);
   const pages = usePages(documentId).data ?? [];
 
@@ -39,11 +46,12 @@ export function usePageCapture(parameters: { documentId?: string; retakePageId?:
     const replacedPage = pages.find(({ id }) => view.name === 'camera' && id === view.retakePageId);
     const maxCount = replacedPage ? 1 : MAX_PAGE_COUNT - pages.length;
     const uris = await source(maxCount);
+    const addedCount = replacedPage ? 0 : Math.min(uris.length, maxCount);
     const title = t('documents.defaultTitle', { date: formatDate(new Date().toISOString()) });
     let [id, pageIndex, failureCount] = [documentId, replacedPage?.index ?? pages.length, 0];
     try {
       for (const uri of uris.slice(0, maxCount)) {
-        setPreviewIndex(pageIndex);
+        setScanPosition({ pageIndex, finalPageCount: pages.length + addedCount - failureCount });
         const scan = await renderer.scanPhoto(uri).catch(() => void failureCount++);
         if (!scan) continue;
         const page = await (replacedPage
@@ -77,9 +85,10 @@ export function usePageCapture(parameters: { documentId?: string; retakePageId?:
   }, [finishCapture]);
 
   const getVisibleView = (): CaptureView => {
-    if (renderer.previewUri) return { name: 'review', pageIndex: previewIndex };
+    if (renderer.previewUri) return { name: 'review', pageIndex: scanPosition.pageIndex };
     if (view.name === 'camera') return view;
     return pages.length > 0 ? { ...view, pageIndex: Math.min(view.pageIndex, pages.length - 1) } : { name: 'camera' };
   };
-  return { pages, view: getVisibleView(), setView, previewUri: renderer.previewUri, isBusy: isPending, addPhotos };
+  const scanPreview = renderer.previewUri ? { ...scanPosition, uri: renderer.previewUri } : undefined;
+  return { pages, view: getVisibleView(), setView, scanPreview, isBusy: isPending, addPhotos };
 }

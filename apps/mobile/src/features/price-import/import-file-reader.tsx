@@ -1,3 +1,4 @@
+import CaseSensitive from 'lucide-react-native/icons/case-sensitive';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,7 +15,7 @@ import { RowGroup } from '../../ui/card';
 import { ChipGroup } from '../../ui/chip-group';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-import { EncodingRow } from './encoding-row';
+import { EncodingSheet } from './encoding-sheet';
 import { getImportErrorMessage } from './import-error-message';
 import { ImportPreview } from './import-preview';
 import type { ImportFile } from './pick-import-file';
@@ -26,6 +27,7 @@ export function ImportFileReader({ file, onPickFile }: { file: ImportFile; onPic
   const { t } = useTranslation();
   const storage = useStorage();
   const [encoding, setEncoding] = useState<TextEncoding>('utf-8');
+  const [isEncodingSheetOpen, setIsEncodingSheetOpen] = useState(false);
   const [tableName, setTableName] = useState<string>();
   const { data, error, progressStore } = useImportTask(['tables', file.id, encoding], async (options) => {
     const storedItems = await readPriceList(storage);
@@ -33,8 +35,8 @@ export function ImportFileReader({ file, onPickFile }: { file: ImportFile; onPic
     return { storedItems, tables, defaultTable: selectDefaultTable(tables) };
   });
   const table = data?.tables.find(({ name }) => name === tableName) ?? data?.defaultTable;
-  const hasEncodingChoice =
-    encoding !== 'utf-8' || (error instanceof ImportFileError && error.reason === 'invalidEncoding');
+  const isEncodingInvalid = error instanceof ImportFileError && error.reason === 'invalidEncoding';
+  const openEncodingSheet = (): void => setIsEncodingSheetOpen(true);
 
   const fileSection = (
     <>
@@ -49,8 +51,24 @@ export function ImportFileReader({ file, onPickFile }: { file: ImportFile; onPic
           }
           onPress={onPickFile}
         />
-        {hasEncodingChoice && <EncodingRow bytes={file.bytes} value={encoding} onChange={setEncoding} />}
+        {(encoding !== 'utf-8' || isEncodingInvalid) && (
+          <ListRow
+            hasChevron
+            icon={CaseSensitive}
+            title={t('priceImport.encoding')}
+            subtitle={t(`priceImport.encodings.${encoding}`)}
+            onPress={openEncodingSheet}
+          />
+        )}
       </RowGroup>
+      {isEncodingSheetOpen && (
+        <EncodingSheet
+          bytes={file.bytes}
+          value={encoding}
+          onChange={setEncoding}
+          onClose={() => setIsEncodingSheetOpen(false)}
+        />
+      )}
       {data && data.tables.length > 1 && (
         <Banner message={t('priceImport.severalSheets')}>
           <ChipGroup
@@ -79,7 +97,14 @@ export function ImportFileReader({ file, onPickFile }: { file: ImportFile; onPic
   return (
     <Screen
       title={t('priceImport.title')}
-      footer={error && <Button variant="secondary" label={t('priceImport.chooseOtherFile')} onPress={onPickFile} />}
+      footer={
+        error && (
+          <>
+            {isEncodingInvalid && <Button label={t('priceImport.chooseEncoding')} onPress={openEncodingSheet} />}
+            <Button variant="secondary" label={t('priceImport.chooseOtherFile')} onPress={onPickFile} />
+          </>
+        )
+      }
     >
       {error && <Banner tone="danger" message={getImportErrorMessage(error)} />}
       {fileSection}
