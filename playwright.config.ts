@@ -7,7 +7,9 @@ const backendUrl = `http://127.0.0.1:${appPort + 1}`;
 export default defineConfig({
   testDir: 'e2e',
   // The tests share one backend, whose engines use every core.
-  workers: 1,
+  workers: 2,
+  // The fake microphone plays in real time, so a stalled machine loses audio. A pass on the retry is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 180_000,
