@@ -3,6 +3,7 @@ import {
   countCodePoints,
   joinTranslatedChunks,
   MAX_DETECTION_TEXT_LENGTH,
+  REQUEST_TIMEOUT_MS,
   splitTextIntoChunks,
   truncateText,
   UNDETERMINED_LANGUAGE,
@@ -17,8 +18,8 @@ import type { TranslateOptions, TranslationService } from './translation-service
 const INITIAL_CHUNK_LENGTH = 200;
 const MIN_CHUNK_LENGTH = 40;
 const MAX_CHUNK_LENGTH = 2000;
-/** A quarter of the request timeout, which leaves room for a server that slows down. */
-const TARGET_CHUNK_DURATION_MS = 5000;
+/** Gives a small server several segments to decode in parallel, and leaves room for it to slow down. */
+const TARGET_CHUNK_DURATION_MS = 0.4 * REQUEST_TIMEOUT_MS;
 
 export type ResultWarning = TranslationWarning | 'untranslated_passage';
 
