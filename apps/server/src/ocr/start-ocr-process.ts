@@ -1,7 +1,7 @@
 import { InferenceProcess } from '../inference/inference-process.ts';
 import type { OcrEngine } from './ocr-engine.ts';
 
-/** With a longer queue, an overloaded server would reply after the client's timeout. */
+/** A short queue refuses an image at once that would otherwise outlast the client's timeout. */
 const PENDING_IMAGES_PER_THREAD = 4;
 
 export interface OcrWorker extends Pick<OcrEngine, 'readImage'> {
